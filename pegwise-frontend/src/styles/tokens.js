@@ -1,6 +1,8 @@
 export const colors = {
     primary: '#DC1262',
     primaryDark: '#A90D4B',
+    // Raspberry text on a tinted background, where `primary` has a contrast under 4.5.
+    primaryText: '#C80F58',
     primaryTint: '#FDE8F0',
     accent: '#94FEEC',
     accentSoft: '#CDFCF4',
@@ -35,9 +37,11 @@ export const sizes = {
     touchTarget: 44,
     buttonHeight: 52,
     icon: 22,
+    smallIcon: 18,
     stripeHeight: 6,
     maxFormWidth: 640,
-    sidePaneWidth: 360,
+    minSidePaneWidth: 300,
+    maxSidePaneWidth: 420,
     twoPaneBreakpoint: 768,
     compactHeightBreakpoint: 500,
     narrowWidthBreakpoint: 360,
@@ -48,3 +52,8 @@ export const shadows = {
     control: '0px 1px 3px rgba(52, 46, 55, 0.16)',
     floating: '0px 6px 18px rgba(52, 46, 55, 0.18)',
 };
+
+export const opacities = { pressed: 0.65, disabled: 0.4 };
+
+export const MAX_FONT_SCALE = 1.5;
+export const ANIMATION_DURATION_MS = 200;

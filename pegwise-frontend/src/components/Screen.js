@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../styles/tokens.js';
+import AppliedInsets from './AppliedInsets.js';
+import DiagonalBackdrop from './DiagonalBackdrop.js';
+import Header from './Header.js';
+
+/**
+ * The frame of every screen: the header, the top and side insets, and room for the keyboard. The bottom inset is left
+ * to `children` (`ScrollPane` and `Footer` apply it), so that a list scrolls under the home indicator.
+ */
+export default function Screen({
+    title,
+    subtitle,
+    titleContent,
+    headerActions,
+    hasBackdrop = false,
+    isHeaderHidden = false,
+    onBack,
+    children,
+}) {
+    const navigation = useNavigation();
+    const insets = useSafeAreaInsets();
+    const bodyPadding = {
+        paddingTop: isHeaderHidden ? insets.top : 0,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+    };
+
+    return (
+        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+            {!isHeaderHidden && (
+                <Header
+                    title={title}
+                    subtitle={subtitle}
+                    titleContent={titleContent}
+                    actions={headerActions}
+                    onBack={onBack ?? (() => navigation.goBack())}
+                />
+            )}
+            <View style={[styles.body, bodyPadding]}>
+                {hasBackdrop && <DiagonalBackdrop />}
+                <AppliedInsets isBottomApplied={false}>{children}</AppliedInsets>
+            </View>
+        </KeyboardAvoidingView>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    body: { flex: 1 },
+});

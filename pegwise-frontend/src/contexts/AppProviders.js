@@ -1,0 +1,23 @@
+import { DialogProvider } from './DialogContext.js';
+import { InventoryProvider } from './InventoryContext.js';
+import { OverlayProvider } from './OverlayContext.js';
+import { ServicesProvider } from './ServicesContext.js';
+import { SettingsProvider } from './SettingsContext.js';
+import { SnackbarProvider } from './SnackbarContext.js';
+
+/** Provides the app's shared state. Each provider may use those that enclose it. */
+export default function AppProviders({ services, children }) {
+    return (
+        <ServicesProvider services={services}>
+            <OverlayProvider>
+                <SettingsProvider>
+                    <SnackbarProvider>
+                        <DialogProvider>
+                            <InventoryProvider>{children}</InventoryProvider>
+                        </DialogProvider>
+                    </SnackbarProvider>
+                </SettingsProvider>
+            </OverlayProvider>
+        </ServicesProvider>
+    );
+}

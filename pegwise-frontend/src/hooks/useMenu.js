@@ -1,0 +1,49 @@
+import { useActionSheet } from '@expo/react-native-action-sheet';
+import { findNodeHandle, Platform, StyleSheet } from 'react-native';
+import { useLocalization } from '../contexts/LocalizationContext.js';
+import { useWindowInsets } from '../contexts/OverlayContext.js';
+import { colors, radii, sizes, spacing } from '../styles/tokens.js';
+import { useFontStyle } from './useFontStyle.js';
+
+/**
+ * Returns `showMenu({ title, items, anchorRef })`, which opens an action sheet. An item is
+ * `{ label, onSelect, isDestructive }`. On iPad, the sheet points at the view in `anchorRef`.
+ */
+export function useMenu() {
+    const { showActionSheetWithOptions } = useActionSheet();
+    const { getText } = useLocalization();
+    const insets = useWindowInsets();
+    const regularFont = useFontStyle(false);
+    const boldFont = useFontStyle(true);
+
+    function showMenu({ title, items, anchorRef }) {
+        showActionSheetWithOptions(
+            {
+                title,
+                options: [...items.map((item) => item.label), getText('common.cancel')],
+                cancelButtonIndex: items.length,
+                destructiveButtonIndex: items.flatMap((item, itemIndex) => (item.isDestructive ? [itemIndex] : [])),
+                anchor: Platform.OS === 'ios' && anchorRef ? findNodeHandle(anchorRef.current) : undefined,
+                userInterfaceStyle: 'light',
+                destructiveColor: colors.error,
+                textStyle: { ...regularFont, color: colors.textPrimary },
+                titleTextStyle: { ...boldFont, color: colors.textSecondary },
+                containerStyle: { ...styles.sheet, paddingBottom: insets.bottom + spacing.sm },
+            },
+            (itemIndex) => items[itemIndex]?.onSelect(),
+        );
+    }
+
+    return { showMenu };
+}
+
+const styles = StyleSheet.create({
+    sheet: {
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: sizes.maxFormWidth,
+        paddingHorizontal: spacing.sm,
+        borderTopLeftRadius: radii.card,
+        borderTopRightRadius: radii.card,
+    },
+});

@@ -1,0 +1,35 @@
+import { useCallback, useRef, useState } from 'react';
+import { useAsyncTask } from './useAsyncTask.js';
+
+/**
+ * Holds the value of a repository (see storage/createValueRepository.js) in state. `value` is `null` until it has
+ * loaded. After a failed save, the new value stays in memory and `hasSaveError` is true until a save succeeds.
+ */
+export function useStoredValue(repository) {
+    const { value: loadedValue, error: loadError } = useAsyncTask(repository.loadValue);
+    const [updatedValue, setUpdatedValue] = useState(null);
+    const [hasSaveError, setHasSaveError] = useState(false);
+    const latestValueRef = useRef(null);
+
+    const updateValue = useCallback(
+        (getNextValue) => {
+            latestValueRef.current = getNextValue(latestValueRef.current ?? loadedValue);
+            setUpdatedValue(latestValueRef.current);
+            repository.saveValue(latestValueRef.current).then(
+                () => setHasSaveError(false),
+                () => setHasSaveError(true),
+            );
+        },
+        [repository, loadedValue],
+    );
+
+    if (loadError) {
+        throw loadError;
+    }
+    return {
+        value: updatedValue ?? loadedValue,
+        updateValue,
+        hasSaveError,
+        retrySave: () => updateValue((value) => value),
+    };
+}

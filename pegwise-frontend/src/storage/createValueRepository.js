@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+/** Returns the repository of one AsyncStorage `key`, whose text is the JSON of `{ version, value }`. */
+export function createValueRepository({ key, version, schema, createDefaultValue }) {
+    const envelopeSchema = z.object({ version: z.literal(version), value: schema });
+
+    return {
+        async loadValue() {
+            const storedText = await AsyncStorage.getItem(key);
+            if (storedText === null) {
+                return createDefaultValue();
+            }
+            try {
+                return envelopeSchema.parse(JSON.parse(storedText)).value;
+            } catch {
+                // The app must still start. The copy keeps the next save from destroying the invalid text.
+                await AsyncStorage.setItem(`${key}.invalid`, storedText);
+                return createDefaultValue();
+            }
+        },
+
+        async saveValue(value) {
+            await AsyncStorage.setItem(key, JSON.stringify(envelopeSchema.parse({ version, value })));
+        },
+    };
+}
