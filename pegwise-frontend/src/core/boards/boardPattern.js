@@ -1,0 +1,26 @@
+/** Returns the index in `cells` of the peg at `pegX` and `pegY` of `board`, or `null` for an unused leading peg. */
+export function getCellIndex({ widthCells }, board, pegX, pegY) {
+    const offsetX = pegX - board.leadingPegCount;
+    if (offsetX < 0) {
+        return null;
+    }
+    const x = board.x + (board.isMirrored ? board.width - 1 - offsetX : offsetX);
+    return (board.y + pegY) * widthCells + x;
+}
+
+/** Returns a copy of one board as the user sees it: mirrored when the board is, with its unused leading pegs. */
+export function extractBoardPattern(project, board) {
+    const widthCells = board.leadingPegCount + board.width;
+    const heightCells = board.height;
+    const cells = new Uint16Array(widthCells * heightCells);
+    const progress = new Uint8Array(widthCells * heightCells);
+    for (let pegY = 0; pegY < heightCells; pegY++) {
+        const startIndex = (board.y + pegY) * project.widthCells + board.x;
+        const cellRow = project.cells.slice(startIndex, startIndex + board.width);
+        const progressRow = project.progress.slice(startIndex, startIndex + board.width);
+        const pegIndex = pegY * widthCells + board.leadingPegCount;
+        cells.set(board.isMirrored ? cellRow.reverse() : cellRow, pegIndex);
+        progress.set(board.isMirrored ? progressRow.reverse() : progressRow, pegIndex);
+    }
+    return { widthCells, heightCells, cells, progress, palette: project.palette };
+}
