@@ -1,0 +1,58 @@
+import { AlphaType, ColorType, FilterMode, MipmapMode, Skia, TileMode } from '@shopify/react-native-skia';
+import { expandRectangle } from '../core/math/rectangle.js';
+import { createCellTexels } from './cellTexels.js';
+import { createFillPaint } from './createFillPaint.js';
+import { createCellShader } from './shaders/createCellShader.js';
+
+/** Smaller cells are flat squares in every view. */
+export const MIN_SHADED_CELL_SIZE = 4;
+
+/** The shader reads each cell's neighbors, so a tile image extends this many cells past its area. */
+export const TILE_MARGIN = 1;
+
+const BYTES_PER_TEXEL = 4;
+
+// Replaces pegs that are too small to draw, so that a white bead still differs from an empty cell.
+const PEG_TINT = 'rgba(52, 46, 55, 0.07)';
+
+function createTileShader(pattern, area, appearance, cellPixels) {
+    const { width, height } = area;
+    const data = Skia.Data.fromBytes(createCellTexels(pattern, area, appearance));
+    const imageInfo = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+    const image = Skia.Image.MakeImage(imageInfo, data, width * BYTES_PER_TEXEL);
+    const shader =
+        cellPixels < 1
+            ? image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.Linear)
+            : image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None);
+    image.dispose();
+    data.dispose();
+    return shader;
+}
+
+/** Draws the cells of `area` on a canvas whose unit is one cell. `cellSize` and `pixelRatio` set the level of detail. */
+export function drawCells(canvas, pattern, { area, appearance, cellSize, pixelRatio }) {
+    const { view, hasPegs } = appearance;
+    const cellPixels = cellSize * pixelRatio;
+    const isFlat = view === 'flat' || cellSize < MIN_SHADED_CELL_SIZE;
+    const tileArea = expandRectangle(area, TILE_MARGIN);
+    const tileShader = createTileShader(pattern, tileArea, appearance, cellPixels);
+    const cellShader = isFlat ? null : createCellShader(tileShader, { view, cellPixels, hasPegs });
+    const bounds = { x: TILE_MARGIN, y: TILE_MARGIN, width: area.width, height: area.height };
+
+    const paint = createFillPaint(PEG_TINT);
+    // Antialiased edges would show as seams between adjacent areas.
+    paint.setAntiAlias(false);
+    canvas.save();
+    canvas.translate(tileArea.x, tileArea.y);
+    if (isFlat && hasPegs) {
+        canvas.drawRect(bounds, paint);
+    }
+    paint.setAlphaf(1);
+    paint.setShader(cellShader ?? tileShader);
+    canvas.drawRect(bounds, paint);
+    canvas.restore();
+
+    paint.dispose();
+    cellShader?.dispose();
+    tileShader.dispose();
+}

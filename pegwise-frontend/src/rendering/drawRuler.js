@@ -1,0 +1,41 @@
+import { ClipOp } from '@shopify/react-native-skia';
+import { colors } from '../styles/tokens.js';
+import { createFillPaint } from './createFillPaint.js';
+import { measureTextWidth } from './measureTextWidth.js';
+
+const NUMBER_INTERVALS = [1, 5, 10, 20, 50, 100, 200, 500];
+const MIN_NUMBER_GAP = 4;
+const HALF_DIGIT_HEIGHT_RATIO = 0.35;
+
+/**
+ * Draws the cell numbers of one ruler, from 1, inside the strip `bounds`. `origin` is the canvas coordinate of the
+ * leading edge of cell 1. Where every number would not fit, it draws 1 and the multiples of an interval that does.
+ */
+export function drawRuler(canvas, { bounds, isVertical, origin, cellSize, cellCount, font }) {
+    'worklet';
+    const numberSpacing = measureTextWidth(font, '0') * String(cellCount).length + MIN_NUMBER_GAP;
+    const minSpacing = Math.max(numberSpacing, font.getSize());
+    const interval = NUMBER_INTERVALS.find((candidate) => Math.max(1, candidate - 1) * cellSize >= minSpacing);
+    if (!interval) {
+        return;
+    }
+    const start = (isVertical ? bounds.y : bounds.x) - origin;
+    const end = start + (isVertical ? bounds.height : bounds.width);
+    const lastNumber = Math.min(cellCount, Math.ceil(end / cellSize));
+    const baselineOffset = font.getSize() * HALF_DIGIT_HEIGHT_RATIO;
+    const paint = createFillPaint(colors.textSecondary);
+
+    canvas.save();
+    canvas.clipRect(bounds, ClipOp.Intersect, false);
+    let number = Math.max(1, Math.floor(start / cellSize / interval) * interval);
+    while (number <= lastNumber) {
+        const text = String(number);
+        const cellCenter = origin + (number - 0.5) * cellSize;
+        const centerX = isVertical ? bounds.x + bounds.width / 2 : cellCenter;
+        const centerY = isVertical ? cellCenter : bounds.y + bounds.height / 2;
+        canvas.drawText(text, centerX - measureTextWidth(font, text) / 2, centerY + baselineOffset, paint, font);
+        number += interval - (number % interval);
+    }
+    canvas.restore();
+    paint.dispose();
+}
