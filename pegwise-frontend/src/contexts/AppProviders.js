@@ -1,9 +1,11 @@
 import { DialogProvider } from './DialogContext.js';
 import { InventoryProvider } from './InventoryContext.js';
 import { OverlayProvider } from './OverlayContext.js';
+import { ProjectsProvider } from './ProjectsContext.js';
 import { ServicesProvider } from './ServicesContext.js';
 import { SettingsProvider } from './SettingsContext.js';
 import { SnackbarProvider } from './SnackbarContext.js';
+import { WalletProvider } from './WalletContext.js';
 
 /** Provides the app's shared state. Each provider may use those that enclose it. */
 export default function AppProviders({ services, children }) {
@@ -13,7 +15,11 @@ export default function AppProviders({ services, children }) {
                 <SettingsProvider>
                     <SnackbarProvider>
                         <DialogProvider>
-                            <InventoryProvider>{children}</InventoryProvider>
+                            <InventoryProvider>
+                                <ProjectsProvider>
+                                    <WalletProvider>{children}</WalletProvider>
+                                </ProjectsProvider>
+                            </InventoryProvider>
                         </DialogProvider>
                     </SnackbarProvider>
                 </SettingsProvider>

@@ -1,0 +1,70 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
+import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import AppErrorBoundary from './src/components/AppErrorBoundary.js';
+import OverlayHost from './src/components/OverlayHost.js';
+import AppProviders from './src/contexts/AppProviders.js';
+import { OpenProjectProvider } from './src/contexts/OpenProjectContext.js';
+import ProjectsScreen from './src/screens/Projects/ProjectsScreen.js';
+
+SplashScreen.preventAutoHideAsync();
+
+const Stack = createNativeStackNavigator();
+
+function renderProjectRoute({ route, children }) {
+    return <OpenProjectProvider projectId={route.params?.projectId}>{children}</OpenProjectProvider>;
+}
+
+function getScreenOptions({ route }) {
+    // iOS 26 starts the back swipe anywhere on the screen by default, which takes over sliders and canvas drags.
+    return { headerShown: false, fullScreenGestureEnabled: false, animation: route.params?.isTabSwitch ? 'none' : 'default' };
+}
+
+function RootStack() {
+    return (
+        <Stack.Navigator initialRouteName="Projects" screenOptions={getScreenOptions}>
+            <Stack.Group>
+                <Stack.Screen name="Projects" component={ProjectsScreen} />
+            </Stack.Group>
+            <Stack.Group screenLayout={renderProjectRoute}>
+            </Stack.Group>
+        </Stack.Navigator>
+    );
+}
+
+/** `services` holds the device and network adapters, which the entry point creates. `navigationRef` is optional. */
+export default function App({ services, navigationRef }) {
+    const [areFontsLoaded, fontError] = useFonts({ DMSans_400Regular, DMSans_700Bold });
+
+    if (!areFontsLoaded && !fontError) {
+        return null;
+    }
+    return (
+        <GestureHandlerRootView>
+            <SafeAreaProvider>
+                <StatusBar style="light" />
+                <AppErrorBoundary>
+                    <AppProviders services={services}>
+                        {/* This boundary leaves the providers mounted, so an error in a screen loses no unsaved work. */}
+                        <AppErrorBoundary>
+                            <ActionSheetProvider>
+                                <NavigationContainer ref={navigationRef} onReady={() => SplashScreen.hide()}>
+                                    <OverlayHost>
+                                        <RootStack />
+                                    </OverlayHost>
+                                </NavigationContainer>
+                            </ActionSheetProvider>
+                        </AppErrorBoundary>
+                    </AppProviders>
+                </AppErrorBoundary>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+}
