@@ -4,8 +4,8 @@ import { createCellTexels } from './cellTexels.js';
 import { createFillPaint } from './createFillPaint.js';
 import { createCellShader } from './shaders/createCellShader.js';
 
-/** Smaller cells are flat squares in every view. */
-export const MIN_SHADED_CELL_SIZE = 4;
+// Smaller cells are flat squares in every view.
+const MIN_SHADED_CELL_SIZE = 4;
 
 /** The shader reads each cell's neighbors, so a tile image extends this many cells past its area. */
 export const TILE_MARGIN = 1;
@@ -15,15 +15,22 @@ const BYTES_PER_TEXEL = 4;
 // Replaces pegs that are too small to draw, so that a white bead still differs from an empty cell.
 const PEG_TINT = 'rgba(52, 46, 55, 0.07)';
 
-function createTileShader(pattern, area, appearance, cellPixels) {
+/** Returns a value that is equal for two cell sizes exactly when `drawCells` issues the same commands for both. */
+export function getDetailLevel({ appearance, cellSize, pixelRatio }) {
+    if (cellSize * pixelRatio < 1) {
+        return 'minified';
+    }
+    return appearance.view === 'flat' || cellSize < MIN_SHADED_CELL_SIZE ? 'flat' : cellSize;
+}
+
+function createTileShader(pattern, { area, appearance, isMinified }) {
     const { width, height } = area;
     const data = Skia.Data.fromBytes(createCellTexels(pattern, area, appearance));
     const imageInfo = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
     const image = Skia.Image.MakeImage(imageInfo, data, width * BYTES_PER_TEXEL);
-    const shader =
-        cellPixels < 1
-            ? image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.Linear)
-            : image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None);
+    const shader = isMinified
+        ? image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.Linear)
+        : image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None);
     image.dispose();
     data.dispose();
     return shader;
@@ -33,9 +40,11 @@ function createTileShader(pattern, area, appearance, cellPixels) {
 export function drawCells(canvas, pattern, { area, appearance, cellSize, pixelRatio }) {
     const { view, hasPegs } = appearance;
     const cellPixels = cellSize * pixelRatio;
-    const isFlat = view === 'flat' || cellSize < MIN_SHADED_CELL_SIZE;
+    const detailLevel = getDetailLevel({ appearance, cellSize, pixelRatio });
+    const isMinified = detailLevel === 'minified';
+    const isFlat = isMinified || detailLevel === 'flat';
     const tileArea = expandRectangle(area, TILE_MARGIN);
-    const tileShader = createTileShader(pattern, tileArea, appearance, cellPixels);
+    const tileShader = createTileShader(pattern, { area: tileArea, appearance, isMinified });
     const cellShader = isFlat ? null : createCellShader(tileShader, { view, cellPixels, hasPegs });
     const bounds = { x: TILE_MARGIN, y: TILE_MARGIN, width: area.width, height: area.height };
 

@@ -10,18 +10,18 @@ const float RING_HALF_WIDTH = 0.155;
 const float2 LIGHT_DIRECTION = float2(-0.6, -0.8);
 const float SHADOW_OFFSET = 0.05;
 
-half4 drawBead(float2 center, float2 offset, half3 color) {
+noinline half4 drawBead(float2 center, float2 offset, half3 color) {
     float radius = length(offset);
     // The slope of the ring's rounded top: -1 at the hole and 1 at the outer edge.
     float slope = clamp((radius - RING_RADIUS) / RING_HALF_WIDTH, -1, 1);
     float rim = slope * slope * slope * slope;
     float light = slope * dot(offset, LIGHT_DIRECTION) / (radius + 0.001);
-    float shade = 1 + detail * rim * (0.07 * light - 0.15);
+    float shade = 1 + detail * rim * (0.07 * light - 0.17);
     float highlight = 0.3 * detail * (1 - rim) * smoothstep(0.15, 0.7, light);
     half4 ring = half4(mix(color * shade, half3(1), highlight), 1);
 
     float shadowDistance = abs(length(offset + LIGHT_DIRECTION * SHADOW_OFFSET) - RING_RADIUS);
-    float shadowOpacity = 0.42 * saturate((RING_HALF_WIDTH + 0.07 - shadowDistance) * 9);
+    float shadowOpacity = 0.46 * saturate((RING_HALF_WIDTH + 0.07 - shadowDistance) * 9);
     // The board is in shade inside the hole and between four beads. Small beads keep their color that way.
     float enclosure = 1;
     if (radius > RING_RADIUS + max(0, RING_HALF_WIDTH - edgeWidth)) {
@@ -29,7 +29,8 @@ half4 drawBead(float2 center, float2 offset, half3 color) {
         enclosure = neighbors.x * neighbors.y * neighbors.z;
     }
     shadowOpacity = mix(shadowOpacity, 1, enclosure * mix(0.95, 0.2, detail));
-    half4 shadow = half4(color * mix(0.8, 0.55, detail), 1) * shadowOpacity;
+    half3 shadowColor = color * (color * 0.3 + mix(0.58, 0.36, detail));
+    half4 shadow = half4(shadowColor, 1) * shadowOpacity;
 
     return mix(shadow, ring, getCoverage(abs(radius - RING_RADIUS) - RING_HALF_WIDTH));
 }`;
@@ -40,21 +41,21 @@ const float DISC_RADIUS = 0.49;
 const float PINHOLE_RADIUS = 0.075;
 const float BLEND_DISTANCE = 0.5;
 
-// Returns how far a neighbor at neighborOffset pulls the edge outward: the polynomial smooth minimum's correction.
-float getBulge(float2 cornerOffset, float radius, float2 neighborOffset) {
-    float overlap = saturate(1 - (distance(cornerOffset, neighborOffset) - radius) / BLEND_DISTANCE);
-    return overlap * overlap * BLEND_DISTANCE / 4;
+// Returns the signed distance to the outline: the polynomial smooth minimum of this disc and its nearest neighbor.
+noinline float getOutlineDistance(float2 offset, float2 neighbors) {
+    float radius = length(offset);
+    float2 neighborRadii = float2(distance(abs(offset), float2(1, 0)), distance(abs(offset), float2(0, 1)));
+    float2 overlaps = neighbors * saturate(1 - (neighborRadii - radius) / BLEND_DISTANCE);
+    float overlap = max(overlaps.x, overlaps.y);
+    return radius - DISC_RADIUS - overlap * overlap * BLEND_DISTANCE / 4;
 }
 
-half4 drawBead(float2 center, float2 offset, half3 color) {
-    float2 cornerOffset = abs(offset);
+noinline half4 drawBead(float2 center, float2 offset, half3 color) {
     float radius = length(offset);
     float3 neighbors = getNeighbors(center, offset);
     float edgeDistance = -1;
     if (neighbors.x * neighbors.y * neighbors.z == 0) {
-        edgeDistance = radius - DISC_RADIUS
-            - neighbors.x * getBulge(cornerOffset, radius, float2(1, 0))
-            - neighbors.y * getBulge(cornerOffset, radius, float2(0, 1));
+        edgeDistance = getOutlineDistance(offset, neighbors.xy);
     }
     float pinhole = getCoverage(radius - PINHOLE_RADIUS);
     float seam = smoothstep(0.42, 0.72, radius);

@@ -9,6 +9,8 @@ const formatThreshold = (lowerAlpha, upperAlpha) => ((lowerAlpha + upperAlpha) /
  * Returns the SkSL that draws the cells of a tile. `beadSource` defines the look of one view as
  * `half4 drawBead(float2 center, float2 offset, half3 color)`. Lengths are in cells, `offset` is relative to the
  * cell's center, and returned colors are premultiplied.
+ *
+ * Skia's CPU backend evaluates both sides of a branch, but skips a call that no pixel reaches: hence `noinline`.
  */
 export function createCellShaderSource(beadSource) {
     return `
@@ -36,7 +38,7 @@ float hasBead(float2 center) {
 }
 
 // Returns 1 or 0 for the horizontal, vertical and diagonal neighbor at the corner nearest to offset.
-float3 getNeighbors(float2 center, float2 offset) {
+noinline float3 getNeighbors(float2 center, float2 offset) {
     float2 direction = sign(offset);
     return float3(
         hasBead(center + float2(direction.x, 0)),
@@ -50,7 +52,7 @@ float getSegmentDistance(float2 point, float2 start, float2 end) {
     return distance(point, start + segment * saturate(dot(point - start, segment) / dot(segment, segment)));
 }
 
-half4 drawMark(half4 bead, float2 offset, half3 color) {
+noinline half4 drawMark(half4 bead, float2 offset, half3 color) {
     const float2 corner = float2(-0.07, 0.18);
     float checkDistance = min(
         getSegmentDistance(offset, float2(-0.23, 0.02), corner),
@@ -61,7 +63,7 @@ half4 drawMark(half4 bead, float2 offset, half3 color) {
     return mix(bead * opacity, MARK_COLOR, getCoverage(checkDistance - MARK_STROKE_RADIUS));
 }
 
-half4 drawFlag(half4 bead, float2 offset) {
+noinline half4 drawFlag(half4 bead, float2 offset) {
     float borderDistance = FLAG_INSET - max(abs(offset.x), abs(offset.y));
     half4 separatedBead = mix(bead, half4(1), getCoverage(borderDistance - 0.07));
     return mix(separatedBead, FLAG_COLOR, getCoverage(borderDistance));
@@ -69,26 +71,31 @@ half4 drawFlag(half4 bead, float2 offset) {
 
 ${beadSource}
 
+noinline half4 drawState(half4 bead, float2 offset, half4 texel) {
+    if (texel.a > ${formatThreshold(STATE_ALPHAS.marked, STATE_ALPHAS.flagged)}) {
+        return drawFlag(bead, offset);
+    }
+    if (texel.a > ${formatThreshold(STATE_ALPHAS.faded, STATE_ALPHAS.marked)}) {
+        return drawMark(bead, offset, texel.rgb / texel.a);
+    }
+    return bead * texel.a;
+}
+
+noinline half4 drawPeg(float2 offset) {
+    return PEG_COLOR * (pegOpacity * getCoverage(length(offset) - PEG_RADIUS));
+}
+
 half4 main(float2 position) {
     float2 center = floor(position) + 0.5;
     float2 offset = position - center;
     half4 texel = tile.eval(center);
-    half4 result;
     if (texel.a == 0) {
-        result = PEG_COLOR * (pegOpacity * getCoverage(length(offset) - PEG_RADIUS));
-    } else {
-        half3 color = texel.rgb / texel.a;
-        result = drawBead(center, offset, color);
-        if (texel.a < ${formatThreshold(STATE_ALPHAS.flagged, STATE_ALPHAS.normal)}) {
-            if (texel.a < ${formatThreshold(STATE_ALPHAS.faded, STATE_ALPHAS.marked)}) {
-                result *= texel.a;
-            } else if (texel.a < ${formatThreshold(STATE_ALPHAS.marked, STATE_ALPHAS.flagged)}) {
-                result = drawMark(result, offset, color);
-            } else {
-                result = drawFlag(result, offset);
-            }
-        }
+        return drawPeg(offset);
     }
-    return result;
+    half4 bead = drawBead(center, offset, texel.rgb / texel.a);
+    if (texel.a < ${formatThreshold(STATE_ALPHAS.flagged, STATE_ALPHAS.normal)}) {
+        return drawState(bead, offset, texel);
+    }
+    return bead;
 }`;
 }

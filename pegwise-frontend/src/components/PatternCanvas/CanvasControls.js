@@ -1,0 +1,54 @@
+import Scan from 'lucide-react-native/icons/scan';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { MAX_CELL_SIZE } from '../../core/viewport/canvasLayout.js';
+import { colors, radii, shadows, spacing } from '../../styles/tokens.js';
+import IconButton from '../IconButton.js';
+import Minimap from './Minimap.js';
+
+/** What floats over the canvas: the toolbar, which starts with `children`, and the minimap while zoomed in. */
+export default function CanvasControls({ commands, children, ...minimapProps }) {
+    const { getText } = useLocalization();
+    const [isZoomedIn, setIsZoomedIn] = useState(false);
+    const { layout, transform } = minimapProps;
+
+    useAnimatedReaction(
+        () => transform.get().cellSize > layout.fitCellSize,
+        (isLargerThanFit, wasLargerThanFit) => {
+            if (isLargerThanFit !== Boolean(wasLargerThanFit)) {
+                scheduleOnRN(setIsZoomedIn, isLargerThanFit);
+            }
+        },
+    );
+
+    return (
+        <>
+            {isZoomedIn && <Minimap {...minimapProps} />}
+            <View role="toolbar" style={[styles.toolbar, !layout.isToolbarVertical && styles.row]}>
+                {children}
+                <IconButton
+                    icon={isZoomedIn ? Scan : ZoomIn}
+                    label={getText(isZoomedIn ? 'canvas.fit' : 'canvas.zoomIn')}
+                    isDisabled={layout.fitCellSize === MAX_CELL_SIZE}
+                    onPress={isZoomedIn ? commands.fitGrid : commands.zoomToCenter}
+                />
+            </View>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    toolbar: {
+        position: 'absolute',
+        right: spacing.sm,
+        bottom: spacing.sm,
+        borderRadius: radii.pill,
+        backgroundColor: colors.surface,
+        boxShadow: shadows.control,
+    },
+    row: { flexDirection: 'row' },
+});

@@ -1,0 +1,67 @@
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { PixelRatio } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { createPatternRecorder } from '../../rendering/canvas/createPatternRecorder.js';
+import { getRecordingRequest } from '../../rendering/canvas/getRecordingRequest.js';
+
+/**
+ * Returns a shared value with the picture of the session's pattern, recorded on the JavaScript thread without a React
+ * render. It is the only pattern data that the UI thread sees. That thread may still be drawing a replaced picture, so
+ * the garbage collector frees them.
+ */
+export function usePatternPicture({ session, appearance, typeface, layout, transform }) {
+    const picture = useSharedValue(null);
+    const stateRef = useRef({ recorder: null, request: null, isScheduled: false });
+    const { cells, palette } = session.getProject();
+    const recorder = useMemo(
+        () => createPatternRecorder({ appearance, typeface, pixelRatio: PixelRatio.get() }),
+        [appearance, typeface],
+    );
+
+    // One user action can change cells several times, and the microtask records only its final state.
+    const scheduleRecording = useCallback(
+        (request = stateRef.current.request) => {
+            const state = stateRef.current;
+            state.request = request;
+            if (state.isScheduled) {
+                return;
+            }
+            state.isScheduled = true;
+            queueMicrotask(() => {
+                state.isScheduled = false;
+                if (state.recorder && state.request) {
+                    picture.set(state.recorder.recordPattern(session.getProject(), state.request));
+                }
+            });
+        },
+        [session, picture],
+    );
+
+    useEffect(() => {
+        const state = stateRef.current;
+        state.recorder = recorder;
+        const unsubscribe = session.subscribeToCells(({ indices }) => {
+            recorder.invalidateCells(session.getProject(), indices);
+            scheduleRecording();
+        });
+        return () => {
+            unsubscribe();
+            recorder.clearTiles();
+            state.recorder = null;
+        };
+    }, [session, recorder, scheduleRecording]);
+
+    useEffect(() => scheduleRecording(), [scheduleRecording, recorder, cells, palette]);
+
+    useAnimatedReaction(
+        () => getRecordingRequest(layout, transform.get()),
+        (request, previousRequest) => {
+            if (JSON.stringify(request) !== JSON.stringify(previousRequest)) {
+                scheduleOnRN(scheduleRecording, request);
+            }
+        },
+    );
+
+    return picture;
+}

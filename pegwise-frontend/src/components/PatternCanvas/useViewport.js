@@ -1,0 +1,82 @@
+import { useEffect, useMemo } from 'react';
+import { Easing, useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+import {
+    centerViewport,
+    clampViewport,
+    FITTED_VIEWPORT,
+    getTransform,
+    revealRow,
+} from '../../core/viewport/viewport.js';
+import { ANIMATION_DURATION_MS } from '../../styles/tokens.js';
+
+// Large enough to read a label and to tap one cell.
+const DETAIL_CELL_SIZE = 26;
+const MIN_ZOOM_IN_FACTOR = 2;
+
+/** Animates the shared value `viewport` to `target`, slowing down all the way. */
+export function animateViewport(viewport, { layout, target, duration }) {
+    'worklet';
+    const config = { duration, easing: Easing.out(Easing.cubic) };
+    viewport.set(clampViewport(layout, viewport.get()));
+    viewport.set(
+        withTiming(clampViewport(layout, target), config, (isFinished) => {
+            'worklet';
+            // Clamping turned FITTED_VIEWPORT into the cell size of this layout only.
+            if (isFinished) {
+                viewport.set(target);
+            }
+        }),
+    );
+}
+
+function createCommands(viewport, layout) {
+    function moveViewport(getTarget) {
+        scheduleOnUI(() => {
+            'worklet';
+            animateViewport(viewport, { layout, target: getTarget(viewport.get()), duration: ANIMATION_DURATION_MS });
+        });
+    }
+
+    function zoomToPoint(gridPoint, minCellSize) {
+        moveViewport(({ cellSize }) => {
+            'worklet';
+            return centerViewport(layout, gridPoint, Math.max(cellSize, minCellSize));
+        });
+    }
+
+    return {
+        fitGrid() {
+            moveViewport(() => {
+                'worklet';
+                return FITTED_VIEWPORT;
+            });
+        },
+        showRow(rowIndex) {
+            moveViewport((current) => {
+                'worklet';
+                return revealRow(layout, current, rowIndex);
+            });
+        },
+        showCell: ({ x, y }) => zoomToPoint({ x: x + 0.5, y: y + 0.5 }, DETAIL_CELL_SIZE),
+        zoomToCenter() {
+            const { gridBounds, fitCellSize } = layout;
+            const center = { x: gridBounds.width / 2, y: gridBounds.height / 2 };
+            zoomToPoint(center, Math.max(DETAIL_CELL_SIZE, fitCellSize * MIN_ZOOM_IN_FACTOR));
+        },
+    };
+}
+
+/**
+ * Returns the shared values `viewport` and `transform`, and the `commands` that move them from the JavaScript thread.
+ * A new `region` resets the viewport.
+ */
+export function useViewport(layout, region) {
+    const viewport = useSharedValue(FITTED_VIEWPORT);
+    const transform = useDerivedValue(() => getTransform(layout, viewport.get()));
+    const commands = useMemo(() => createCommands(viewport, layout), [viewport, layout]);
+
+    useEffect(() => viewport.set(FITTED_VIEWPORT), [viewport, region]);
+
+    return { viewport, transform, commands };
+}

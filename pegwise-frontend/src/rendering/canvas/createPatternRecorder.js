@@ -1,0 +1,96 @@
+import { containsPoint, intersectRectangles } from '../../core/math/rectangle.js';
+import { getDisplayedArea } from '../appearance.js';
+import { drawCells, getDetailLevel, TILE_MARGIN } from '../drawCells.js';
+import { drawLabels, shouldDrawLabels } from '../drawLabels.js';
+import { recordPicture } from '../recordPicture.js';
+import { createTileCache } from './createTileCache.js';
+
+const CELL_TILE_SIZE = 64;
+
+/** Label tiles are smaller than cell tiles, because each label is one call into Skia. */
+export const LABEL_TILE_SIZE = 16;
+
+// Above this count, rebuilding every tile is faster than locating the tiles of each changed cell.
+const MAX_INCREMENTAL_CELL_COUNT = 4096;
+
+/** Returns whether `pattern` gives another color to a cell than `previous` did, without a change of its value. */
+function hasReplacedColors(previous, pattern) {
+    return (
+        previous.cells !== pattern.cells ||
+        (previous.palette !== pattern.palette &&
+            previous.palette.some((color, index) => index < pattern.palette.length && color !== pattern.palette[index]))
+    );
+}
+
+function hasOverlap(a, b) {
+    const { width, height } = intersectRectangles(a, b);
+    return width * height > 0;
+}
+
+/**
+ * Returns the recorder of a pattern that changes in place. It keeps one picture per tile, so an edit rebuilds only its
+ * own tiles. Tile pictures never leave the JavaScript thread: the pattern's picture holds its own references to them.
+ */
+export function createPatternRecorder({ appearance, typeface, pixelRatio }) {
+    const bounds = getDisplayedArea(appearance.region, appearance);
+    const cellTiles = createTileCache({ bounds, tileSize: CELL_TILE_SIZE, margin: TILE_MARGIN });
+    const labelTiles = createTileCache({ bounds, tileSize: LABEL_TILE_SIZE, margin: 0 });
+    let recordedPattern = null;
+
+    function clearTiles() {
+        cellTiles.removeTiles();
+        labelTiles.removeTiles();
+    }
+
+    function invalidateCells({ widthCells }, cellIndices) {
+        if (cellIndices.length > MAX_INCREMENTAL_CELL_COUNT) {
+            clearTiles();
+            return;
+        }
+        for (const cellIndex of cellIndices) {
+            const storedCell = {
+                x: cellIndex % widthCells,
+                y: Math.floor(cellIndex / widthCells),
+                width: 1,
+                height: 1,
+            };
+            const cell = getDisplayedArea(storedCell, appearance);
+            if (containsPoint(bounds, cell)) {
+                cellTiles.invalidateCell(cell);
+                labelTiles.invalidateCell(cell);
+            }
+        }
+    }
+
+    /**
+     * Returns a picture of the whole region, in units of one cell. `detailArea` has labels and the detail that suits
+     * `cellSize`. The rest keeps its last detail, so a fast pan never shows a blank tile.
+     */
+    function recordPattern(pattern, { detailArea, cellSize }) {
+        if (recordedPattern && hasReplacedColors(recordedPattern, pattern)) {
+            clearTiles();
+        }
+        recordedPattern = pattern;
+
+        const options = { appearance, typeface, cellSize, pixelRatio };
+        const detailLevel = getDetailLevel(options);
+        cellTiles.removeTiles((tile) => tile.detailLevel !== detailLevel && hasOverlap(tile.area, detailArea));
+        labelTiles.removeTiles((tile) => !hasOverlap(tile.area, detailArea));
+
+        return recordPicture(bounds, (canvas) => {
+            cellTiles.drawTiles(canvas, {
+                area: bounds,
+                detailLevel,
+                drawTile: (tileCanvas, area) => drawCells(tileCanvas, pattern, { ...options, area }),
+            });
+            if (shouldDrawLabels(options)) {
+                labelTiles.drawTiles(canvas, {
+                    area: detailArea,
+                    drawTile: (tileCanvas, area) => drawLabels(tileCanvas, pattern, { ...options, area }),
+                });
+            }
+        });
+    }
+
+    return { recordPattern, invalidateCells, clearTiles };
+}

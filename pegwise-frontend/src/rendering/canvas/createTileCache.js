@@ -1,0 +1,53 @@
+import { alignRectangle, intersectRectangles } from '../../core/math/rectangle.js';
+import { recordPicture } from '../recordPicture.js';
+
+/**
+ * Returns a cache of one picture per square tile of `bounds`. A tile's picture depends on its own cells and on those
+ * within `margin` of it.
+ */
+export function createTileCache({ bounds, tileSize, margin }) {
+    const columnCount = Math.ceil(bounds.width / tileSize);
+    const getTileIndex = (x, y) => Math.floor(y / tileSize) * columnCount + Math.floor(x / tileSize);
+    const tiles = new Map();
+
+    function removeTile(tileIndex) {
+        tiles.get(tileIndex)?.picture.dispose();
+        tiles.delete(tileIndex);
+    }
+
+    return {
+        invalidateCell({ x, y }) {
+            for (const cornerY of [y - margin, y + margin]) {
+                removeTile(getTileIndex(Math.max(x - margin, 0), cornerY));
+                removeTile(getTileIndex(Math.min(x + margin, bounds.width - 1), cornerY));
+            }
+        },
+
+        /** Removes the tiles for which `shouldRemove({ area, detailLevel })` is true: by default, all of them. */
+        removeTiles(shouldRemove = () => true) {
+            tiles.forEach((tile, tileIndex) => {
+                if (shouldRemove(tile)) {
+                    removeTile(tileIndex);
+                }
+            });
+        },
+
+        /** Draws the tiles that overlap `area`. A missing one is recorded with `drawTile(canvas, tileArea)`. */
+        drawTiles(canvas, { area, detailLevel, drawTile }) {
+            const { x: left, y: top, width, height } = alignRectangle(area, tileSize);
+            for (let y = top; y < top + height; y += tileSize) {
+                for (let x = left; x < left + width; x += tileSize) {
+                    const tileIndex = getTileIndex(x, y);
+                    let tile = tiles.get(tileIndex);
+                    if (!tile) {
+                        const tileArea = intersectRectangles({ x, y, width: tileSize, height: tileSize }, bounds);
+                        const picture = recordPicture(tileArea, (tileCanvas) => drawTile(tileCanvas, tileArea));
+                        tile = { area: tileArea, detailLevel, picture };
+                        tiles.set(tileIndex, tile);
+                    }
+                    canvas.drawPicture(tile.picture);
+                }
+            }
+        },
+    };
+}
