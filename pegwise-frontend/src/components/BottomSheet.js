@@ -1,5 +1,5 @@
 import CloseIcon from 'lucide-react-native/icons/x';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
     SlideInDown,
@@ -12,6 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useLocalization } from '../contexts/LocalizationContext.js';
 import { useWindowInsets } from '../contexts/OverlayContext.js';
 import { ANIMATION_DURATION_MS, colors, radii, sizes, spacing } from '../styles/tokens.js';
+import BottomSheetBody from './BottomSheetBody.js';
 import IconButton from './IconButton.js';
 import Overlay from './Overlay.js';
 import Text from './Text.js';
@@ -39,6 +40,7 @@ export default function BottomSheet({
     title,
     subtitle,
     leading,
+    preview,
     footer,
     isScrollable = true,
     isFullHeight = false,
@@ -64,7 +66,7 @@ export default function BottomSheet({
                 <Animated.View
                     role="dialog"
                     aria-label={title}
-                    style={[styles.sheet, { paddingBottom: insets.bottom }, dragStyle]}
+                    style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.sm) }, dragStyle]}
                 >
                     <GestureDetector gesture={dragGesture}>
                         <View collapsable={false}>
@@ -85,14 +87,9 @@ export default function BottomSheet({
                             </View>
                         </View>
                     </GestureDetector>
-                    {isScrollable ? (
-                        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                            {children}
-                        </ScrollView>
-                    ) : (
-                        <View style={[styles.content, styles.fixedContent]}>{children}</View>
-                    )}
-                    {footer && <View style={styles.footer}>{footer}</View>}
+                    <BottomSheetBody preview={preview} footer={footer} isScrollable={isScrollable}>
+                        {children}
+                    </BottomSheetBody>
                 </Animated.View>
             </Animated.View>
         </Overlay>
@@ -126,7 +123,4 @@ const styles = StyleSheet.create({
         paddingLeft: spacing.lg,
     },
     titles: { flex: 1 },
-    content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-    fixedContent: { flexGrow: 1, flexShrink: 1 },
-    footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

@@ -5,19 +5,29 @@ import Text from './Text.js';
 import Touchable from './Touchable.js';
 
 /** A row of a `ListCard`. It ends with `children`, or with a chevron when it has only `onPress`. */
-export default function ListRow({ icon: Icon, title, subtitle, value, children, ...touchableProps }) {
+export default function ListRow({
+    icon: Icon,
+    title,
+    subtitle,
+    value,
+    isCompact = false,
+    children,
+    ...touchableProps
+}) {
     const isPressable = Boolean(touchableProps.onPress);
     const Container = isPressable ? Touchable : View;
 
     return (
-        <Container style={styles.row} {...touchableProps}>
+        <Container style={[styles.row, isCompact && styles.compactRow]} {...touchableProps}>
             {Icon && (
                 <View style={styles.iconFrame}>
                     <Icon size={sizes.icon} color={colors.success} />
                 </View>
             )}
             <View style={styles.texts}>
-                <Text isBold>{title}</Text>
+                <Text variant={isCompact ? 'label' : 'body'} isBold>
+                    {title}
+                </Text>
                 {subtitle ? (
                     <Text variant="label" color="textSecondary">
                         {subtitle}
@@ -32,6 +42,7 @@ export default function ListRow({ icon: Icon, title, subtitle, value, children, 
 
 const styles = StyleSheet.create({
     row: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+    compactRow: { minHeight: sizes.touchTarget },
     iconFrame: {
         width: sizes.touchTarget,
         height: sizes.touchTarget,

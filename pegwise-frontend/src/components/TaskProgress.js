@@ -1,25 +1,15 @@
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../contexts/LocalizationContext.js';
+import { useDelayedAppearance } from '../hooks/useDelayedAppearance.js';
 import { colors, radii, shadows, sizes, spacing } from '../styles/tokens.js';
 import Button from './Button.js';
 import ProgressBar from './ProgressBar.js';
 import Text from './Text.js';
 
-const APPEARANCE_DELAY_MS = 300;
-
-/**
- * The progress of a pending task, over the bottom of its parent so that the previous preview stays visible.
- * It appears after a delay, so a short task causes no flicker.
- */
+/** The progress of a pending task, over the bottom of its parent so that the previous preview stays visible. */
 export default function TaskProgress({ message, progress, onCancel }) {
     const { getText } = useLocalization();
-    const [isVisible, setIsVisible] = useState(false);
-
-    useEffect(() => {
-        const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
-        return () => clearTimeout(timer);
-    }, []);
+    const isVisible = useDelayedAppearance();
 
     if (!isVisible) {
         return null;

@@ -1,7 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-
-// A smaller advance of progress is not reported, which limits a run to 20 renders.
-const PROGRESS_STEP = 0.05;
+import { throttleProgress } from '../core/scheduling/throttleProgress.js';
 
 /**
  * Runs the memoized `runTask({ signal, onProgress })` whenever it changes, and aborts the stale run. `null` runs
@@ -19,14 +17,7 @@ export function useAsyncTask(runTask) {
         }
         const controller = new AbortController();
         const { signal } = controller;
-        let reportedProgress = 0;
-
-        function onProgress(progress) {
-            if (!signal.aborted && progress >= reportedProgress + PROGRESS_STEP) {
-                reportedProgress = progress;
-                setReport({ request, progress });
-            }
-        }
+        const onProgress = throttleProgress((progress) => setReport({ request, progress }), signal);
 
         async function runRequest() {
             try {

@@ -1,8 +1,9 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
-import { findNodeHandle, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLocalization } from '../contexts/LocalizationContext.js';
 import { useWindowInsets } from '../contexts/OverlayContext.js';
 import { colors, radii, sizes, spacing } from '../styles/tokens.js';
+import { getPopoverAnchor } from '../utilities/getPopoverAnchor.js';
 import { useFontStyle } from './useFontStyle.js';
 
 /**
@@ -23,7 +24,7 @@ export function useMenu() {
                 options: [...items.map((item) => item.label), getText('common.cancel')],
                 cancelButtonIndex: items.length,
                 destructiveButtonIndex: items.flatMap((item, itemIndex) => (item.isDestructive ? [itemIndex] : [])),
-                anchor: Platform.OS === 'ios' && anchorRef ? findNodeHandle(anchorRef.current) : undefined,
+                anchor: getPopoverAnchor(anchorRef),
                 userInterfaceStyle: 'light',
                 destructiveColor: colors.error,
                 textStyle: { ...regularFont, color: colors.textPrimary },

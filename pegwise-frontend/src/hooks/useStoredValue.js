@@ -3,7 +3,8 @@ import { useAsyncTask } from './useAsyncTask.js';
 
 /**
  * Holds the value of a repository (see storage/createValueRepository.js) in state. `value` is `null` until it has
- * loaded. After a failed save, the new value stays in memory and `hasSaveError` is true until a save succeeds.
+ * loaded. `updateValue` resolves to whether the save succeeded. After a failed save, the new value stays in memory and
+ * `hasSaveError` is true until a save succeeds.
  */
 export function useStoredValue(repository) {
     const { value: loadedValue, error: loadError } = useAsyncTask(repository.loadValue);
@@ -12,13 +13,15 @@ export function useStoredValue(repository) {
     const latestValueRef = useRef(null);
 
     const updateValue = useCallback(
-        (getNextValue) => {
+        async (getNextValue) => {
             latestValueRef.current = getNextValue(latestValueRef.current ?? loadedValue);
             setUpdatedValue(latestValueRef.current);
-            repository.saveValue(latestValueRef.current).then(
-                () => setHasSaveError(false),
-                () => setHasSaveError(true),
+            const isSaved = await repository.saveValue(latestValueRef.current).then(
+                () => true,
+                () => false,
             );
+            setHasSaveError(!isSaved);
+            return isSaved;
         },
         [repository, loadedValue],
     );
