@@ -3,6 +3,21 @@ import { createEmitter } from '../scheduling/createEmitter.js';
 import { applyCellChange, invertCellChange, writeCells, writeMarks } from './cellChange.js';
 import { createHistory } from './createHistory.js';
 
+function getInverseChanges({ cellChanges }) {
+    return cellChanges.map(invertCellChange).reverse();
+}
+
+function copyWithoutOperation(project, operation) {
+    const copy = {
+        ...project,
+        ...operation.fromFields,
+        cells: project.cells.slice(),
+        progress: project.progress.slice(),
+    };
+    getInverseChanges(operation).forEach((change) => applyCellChange(copy, change));
+    return copy;
+}
+
 /**
  * Returns the session of an open project: the only writer of its data, and the owner of its history.
  * `cells` and `progress` are mutated in place, so that an edit costs what it changes. The project object is replaced
@@ -36,8 +51,8 @@ export function createProjectSession(initialProject) {
         cellChanges.forEach(cellEmitter.emitEvent);
     }
 
-    function revertOperation({ cellChanges, fromFields }) {
-        replayChanges(cellChanges.map(invertCellChange).reverse(), fromFields);
+    function revertOperation(operation) {
+        replayChanges(getInverseChanges(operation), operation.fromFields);
     }
 
     function recordCellChange(change) {
@@ -93,6 +108,8 @@ export function createProjectSession(initialProject) {
     return {
         /** Returns the live project, including the changes of the open operation. */
         getProject: () => project,
+        /** Returns the project without the changes of the open operation. */
+        getCommittedProject: () => (openOperation ? copyWithoutOperation(project, openOperation) : project),
         /** Returns `{ project, undoKind, redoKind }` as of the last committed change. */
         getSnapshot: () => snapshot,
         subscribe: commitEmitter.subscribe,

@@ -16,3 +16,14 @@ export function applyCountDeltas(ownedCounts, deltas) {
     const mergedCounts = { ...ownedCounts, ...Object.fromEntries(changedEntries) };
     return Object.fromEntries(Object.entries(mergedCounts).filter(([, ownedCount]) => ownedCount > 0));
 }
+
+/** Returns the deltas that add `quantity` to each of `codes`. None passes the maximum, so negating them is exact. */
+export function getKitDeltas(ownedCounts, codes, quantity) {
+    return Object.fromEntries(
+        codes.map((code) => [code, Math.min(quantity, OWNED_COUNT_RANGE.max - getOwnedCount(ownedCounts, code))]),
+    );
+}
+
+export function negateCountDeltas(deltas) {
+    return Object.fromEntries(Object.entries(deltas).map(([code, delta]) => [code, -delta]));
+}
