@@ -12,6 +12,8 @@ import AppErrorBoundary from './src/components/AppErrorBoundary.js';
 import OverlayHost from './src/components/OverlayHost.js';
 import AppProviders from './src/contexts/AppProviders.js';
 import { OpenProjectProvider } from './src/contexts/OpenProjectContext.js';
+import ColorsScreen from './src/screens/Colors/ColorsScreen.js';
+import InventoryScreen from './src/screens/Inventory/InventoryScreen.js';
 import ProjectsScreen from './src/screens/Projects/ProjectsScreen.js';
 
 SplashScreen.preventAutoHideAsync();
@@ -32,8 +34,10 @@ function RootStack() {
         <Stack.Navigator initialRouteName="Projects" screenOptions={getScreenOptions}>
             <Stack.Group>
                 <Stack.Screen name="Projects" component={ProjectsScreen} />
+                <Stack.Screen name="Inventory" component={InventoryScreen} />
             </Stack.Group>
             <Stack.Group screenLayout={renderProjectRoute}>
+                <Stack.Screen name="Colors" component={ColorsScreen} />
             </Stack.Group>
         </Stack.Navigator>
     );

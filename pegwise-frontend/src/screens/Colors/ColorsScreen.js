@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Card from '../../components/Card.js';
+import HistoryButtons from '../../components/HistoryButtons.js';
+import PatternPreview from '../../components/PatternPreview.js';
+import PreviewPanes from '../../components/PreviewPanes.js';
+import ProgressDialog from '../../components/ProgressDialog.js';
+import ProjectScreen from '../../components/ProjectScreen.js';
+import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { useOpenProject } from '../../contexts/OpenProjectContext.js';
+import { replaceColors } from '../../core/editing/replaceColors.js';
+import { useUndoSnackbar } from '../../hooks/useUndoSnackbar.js';
+import MaterialList from './MaterialList.js';
+import PaletteCard from './PaletteCard.js';
+import ReplaceColorSheet from './ReplaceColorSheet.js';
+import ShortageNotice from './ShortageNotice.js';
+import StockCard from './StockCard.js';
+import { useMaterials } from './useMaterials.js';
+import { usePaletteChange } from './usePaletteChange.js';
+import { usePatternReplacement } from './usePatternReplacement.js';
+
+export default function ColorsScreen() {
+    const { getText } = useLocalization();
+    const { project, session } = useOpenProject();
+    const materials = useMaterials(project);
+    const showUndoSnackbar = useUndoSnackbar();
+    const applyPattern = usePatternReplacement();
+    const { matching, changeBrand, changeKit, matchOwnedColors } = usePaletteChange(applyPattern);
+    const [selectedCode, setSelectedCode] = useState(null);
+    const selectedMaterial = materials.find(({ color }) => color.code === selectedCode);
+
+    function applyReplacements({ replacements, shouldKeepMarkedCells, message }) {
+        if (replaceColors(session, replacements, { shouldKeepMarkedCells })) {
+            showUndoSnackbar(message);
+        }
+    }
+
+    return (
+        <ProjectScreen activeTab="Colors" headerActions={<HistoryButtons />}>
+            <PreviewPanes
+                preview={
+                    <Card style={styles.fill}>
+                        <PatternPreview pattern={project} style={styles.fill} />
+                    </Card>
+                }
+            >
+                <MaterialList materials={materials} onSelectCode={setSelectedCode}>
+                    <PaletteCard onChangeBrand={changeBrand} onChangeKit={changeKit} onSimplify={applyPattern} />
+                    <ShortageNotice materials={materials} />
+                    {materials.length > 0 && (
+                        <StockCard
+                            materials={materials}
+                            onMatchOwnedColors={matchOwnedColors}
+                            onMatchKit={() => changeKit(project.kitId)}
+                            onReplace={applyReplacements}
+                        />
+                    )}
+                </MaterialList>
+            </PreviewPanes>
+            {selectedMaterial && (
+                <ReplaceColorSheet
+                    material={selectedMaterial}
+                    onReplace={applyReplacements}
+                    onClose={() => setSelectedCode(null)}
+                />
+            )}
+            {matching.isPending && (
+                <ProgressDialog
+                    title={getText('colors.matching')}
+                    progress={matching.progress}
+                    onCancel={matching.cancelAction}
+                />
+            )}
+        </ProjectScreen>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export function formatColorDifference(difference) {
+    return `ΔE ${difference.toFixed(1)}`;
+}

@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+import { createValueRepository } from '../../src/storage/createValueRepository.js';
+
+const repository = createValueRepository({ key: 'count', version: 1, schema: z.int(), createDefaultValue: () => 10 });
+
+beforeEach(() => AsyncStorage.clear());
+
+test('loadValue returns the default value on a fresh install', async () => {
+    expect(await repository.loadValue()).toBe(10);
+});
+
+test('loadValue returns the saved value', async () => {
+    await repository.saveValue(3);
+
+    expect(await repository.loadValue()).toBe(3);
+});
+
+test('invalid stored text survives the next save', async () => {
+    await AsyncStorage.setItem('count', '{"version":1,"val');
+
+    await repository.saveValue(await repository.loadValue());
+
+    expect(await AsyncStorage.getItem('count.invalid')).toBe('{"version":1,"val');
+});
