@@ -1,0 +1,64 @@
+import Notice from '../../components/Notice.js';
+import PreviewLayout from '../../components/PreviewLayout.js';
+import ProjectScreen from '../../components/ProjectScreen.js';
+import SegmentedControl from '../../components/SegmentedControl.js';
+import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { useOpenProject } from '../../contexts/OpenProjectContext.js';
+import { MAX_PAGE_COUNT } from '../../core/chartExport/pdf/planPdf.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import ChartOptions from './ChartOptions.js';
+import ExportActions from './ExportActions.js';
+import ExportPreview from './ExportPreview.js';
+import ProjectFileContents from './ProjectFileContents.js';
+import { useExportPlan } from './useExportPlan.js';
+
+const FORMATS = ['pdf', 'png', 'projectFile'];
+
+export default function ExportScreen() {
+    const { getText } = useLocalization();
+    const { isTwoPane } = useLayout();
+    const { project } = useOpenProject();
+    const { options, updateOptions, boardBeadCounts, plan, blocker } = useExportPlan(project);
+    const { format } = options;
+    const isActualSizeUnavailable = options.isActualSize && plan?.isActualSize === false;
+
+    const formatControl = (
+        <SegmentedControl
+            label={getText('export.format')}
+            options={FORMATS.map((value) => ({ value, label: getText(`export.formats.${value}`) }))}
+            value={format}
+            onChange={(nextFormat) => updateOptions({ format: nextFormat })}
+        />
+    );
+    const preview = (
+        <>
+            {!isTwoPane && formatControl}
+            <ExportPreview
+                project={project}
+                format={format}
+                plan={plan}
+                blocker={blocker}
+                onSelectAllBoards={() => updateOptions({ scope: 'allBoards' })}
+            />
+        </>
+    );
+
+    return (
+        <ProjectScreen activeTab="Export">
+            <PreviewLayout
+                preview={preview}
+                footer={<ExportActions project={project} format={format} plan={plan} isBlocked={Boolean(blocker)} />}
+            >
+                {isTwoPane && formatControl}
+                {isActualSizeUnavailable && (
+                    <Notice tone="warning" message={getText('export.tooManyPages', { total: MAX_PAGE_COUNT })} />
+                )}
+                {format === 'projectFile' ? (
+                    <ProjectFileContents project={project} />
+                ) : (
+                    <ChartOptions options={options} boardBeadCounts={boardBeadCounts} onChange={updateOptions} />
+                )}
+            </PreviewLayout>
+        </ProjectScreen>
+    );
+}

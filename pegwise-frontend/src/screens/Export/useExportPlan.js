@@ -1,0 +1,42 @@
+import { getLocales } from 'expo-localization';
+import { useMemo, useState } from 'react';
+import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { useSettings } from '../../contexts/SettingsContext.js';
+import { countBoardProgress } from '../../core/boards/countProgress.js';
+import { getRegionPaperSize } from '../../core/chartExport/pdf/paper.js';
+import { planExport } from '../../core/chartExport/planExport.js';
+
+const DEFAULT_CHOICES = {
+    format: 'pdf',
+    // 'wholePattern', 'allBoards' or 'oneBoard'. A PDF treats the first two alike.
+    scope: 'wholePattern',
+    imageStyle: 'chart',
+    isActualSize: true,
+    isBlackAndWhite: false,
+};
+
+/** Returns the export `options`, the bead count of each board, and the `plan` or `blocker` of `planExport`. */
+export function useExportPlan(project) {
+    const localization = useLocalization();
+    const { paperSize, checkRulerMm } = useSettings().settings;
+    const boardBeadCounts = useMemo(() => countBoardProgress(project).beadCounts, [project]);
+    const [choices, setChoices] = useState(() => ({
+        ...DEFAULT_CHOICES,
+        boardIndex: Math.max(
+            0,
+            boardBeadCounts.findIndex((beadCount) => beadCount > 0),
+        ),
+    }));
+
+    const options = useMemo(
+        () => ({ ...choices, paperSize: paperSize ?? getRegionPaperSize(getLocales()[0].regionCode), checkRulerMm }),
+        [choices, paperSize, checkRulerMm],
+    );
+    const { plan, blocker } = useMemo(
+        () => planExport(project, { ...options, localization }),
+        [project, options, localization],
+    );
+    const updateOptions = (fields) => setChoices((previousChoices) => ({ ...previousChoices, ...fields }));
+
+    return { options, updateOptions, boardBeadCounts, plan, blocker };
+}
