@@ -1,0 +1,64 @@
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { StyleSheet, View } from 'react-native';
+import HeaderButton from '../../../components/HeaderButton.js';
+import Overlay from '../../../components/Overlay.js';
+import Screen from '../../../components/Screen.js';
+import TaskProgress from '../../../components/TaskProgress.js';
+import TwoPaneLayout from '../../../components/TwoPaneLayout.js';
+import { useLocalization } from '../../../contexts/LocalizationContext.js';
+import { useDisabledBackSwipe } from '../../../hooks/useDisabledBackSwipe.js';
+import { useElementSize } from '../../../hooks/useElementSize.js';
+import { colors } from '../../../styles/tokens.js';
+import MaskCanvas from './MaskCanvas.js';
+import MaskControls from './MaskControls.js';
+import { useMaskDraft } from './useMaskDraft.js';
+
+/** The full-window stroke editor. Every way out calls `onClose({ subjectMask, maskStrokes })`, so no work is lost. */
+export default function MaskEditor({ image, subjectMask, maskStrokes, onClose }) {
+    const { getText } = useLocalization();
+    const [canvasSize, handleCanvasLayout] = useElementSize();
+    const draft = useMaskDraft(image, { subjectMask, maskStrokes });
+    const closeEditor = () => onClose(draft.result);
+    useDisabledBackSwipe();
+
+    const canvas = (
+        <View onLayout={handleCanvasLayout} style={styles.canvas}>
+            {canvasSize && (
+                <MaskCanvas
+                    size={canvasSize}
+                    image={image}
+                    subjectMask={draft.result.subjectMask}
+                    maskStrokes={draft.maskStrokes}
+                    mode={draft.mode}
+                    onStroke={draft.addStroke}
+                />
+            )}
+            {draft.task.isPending && (
+                <TaskProgress message={getText('subjectMask.progress')} progress={draft.task.progress} />
+            )}
+        </View>
+    );
+
+    return (
+        <Overlay onClose={closeEditor}>
+            <Screen
+                title={getText('subjectMask.title')}
+                headerActions={
+                    <HeaderButton
+                        icon={Undo2}
+                        label={getText('common.undo')}
+                        isDisabled={draft.maskStrokes.length === 0}
+                        onPress={draft.undoStroke}
+                    />
+                }
+                onBack={closeEditor}
+            >
+                <TwoPaneLayout primary={canvas} secondary={<MaskControls draft={draft} onDone={closeEditor} />} />
+            </Screen>
+        </Overlay>
+    );
+}
+
+const styles = StyleSheet.create({
+    canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvasBackground },
+});

@@ -1,0 +1,47 @@
+import {
+    AlphaType,
+    ColorType,
+    FilterMode,
+    Group,
+    Image,
+    ImageShader,
+    MipmapMode,
+    Rect,
+    Skia,
+} from '@shopify/react-native-skia';
+import { useMemo } from 'react';
+import { colors } from '../../../styles/tokens.js';
+
+const REMOVED_OPACITY = 0.3;
+const CHECKER_PIXELS = { width: 2, height: 2, data: Uint8Array.of(255, 0, 0, 255) };
+const NEAREST_SAMPLING = { filter: FilterMode.Nearest, mipmap: MipmapMode.None };
+
+// The UI thread may still be drawing a replaced image, so it is left to the garbage collector and not disposed.
+function useSkiaImage(pixels, colorType) {
+    return useMemo(() => {
+        const { width, height, data } = pixels;
+        const imageInfo = { width, height, colorType, alphaType: AlphaType.Unpremul };
+        return Skia.Image.MakeImage(imageInfo, Skia.Data.fromBytes(data), data.length / height);
+    }, [pixels, colorType]);
+}
+
+/** Draws the subject of `image` in `bounds`, and its removed background faintly over a checkerboard. */
+export default function MaskedPhoto({ image, subjectMask, bounds }) {
+    const photoImage = useSkiaImage(image, ColorType.RGBA_8888);
+    const maskImage = useSkiaImage(subjectMask, ColorType.Alpha_8);
+    const checkerImage = useSkiaImage(CHECKER_PIXELS, ColorType.Alpha_8);
+
+    return (
+        <>
+            <Rect rect={bounds} color={colors.surface} />
+            <Rect rect={bounds} color={colors.borderStrong}>
+                <ImageShader image={checkerImage} tx="repeat" ty="repeat" sampling={NEAREST_SAMPLING} />
+            </Rect>
+            <Image image={photoImage} rect={bounds} fit="fill" opacity={REMOVED_OPACITY} />
+            <Group layer>
+                <Image image={maskImage} rect={bounds} fit="fill" />
+                <Image image={photoImage} rect={bounds} fit="fill" blendMode="srcIn" />
+            </Group>
+        </>
+    );
+}
