@@ -13,6 +13,7 @@ import OverlayHost from './src/components/OverlayHost.js';
 import AppProviders from './src/contexts/AppProviders.js';
 import { OpenProjectProvider } from './src/contexts/OpenProjectContext.js';
 import ColorsScreen from './src/screens/Colors/ColorsScreen.js';
+import EditorScreen from './src/screens/Editor/EditorScreen.js';
 import ExportScreen from './src/screens/Export/ExportScreen.js';
 import InventoryScreen from './src/screens/Inventory/InventoryScreen.js';
 import ProjectsScreen from './src/screens/Projects/ProjectsScreen.js';
@@ -40,6 +41,7 @@ function RootStack() {
             <Stack.Group screenLayout={renderProjectRoute}>
                 <Stack.Screen name="Colors" component={ColorsScreen} />
                 <Stack.Screen name="Export" component={ExportScreen} />
+                <Stack.Screen name="Editor" component={EditorScreen} />
             </Stack.Group>
         </Stack.Navigator>
     );

@@ -1,0 +1,6 @@
+import { getEllipseRuns } from '../shapeRuns.js';
+import { startClosedShapeStroke } from './shapeStroke.js';
+
+export function startEllipseStroke(context, startCell) {
+    return startClosedShapeStroke(context, startCell, getEllipseRuns);
+}

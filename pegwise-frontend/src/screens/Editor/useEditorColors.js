@@ -1,0 +1,40 @@
+import { useCallback, useMemo, useState } from 'react';
+import { getCandidateColors } from '../../core/catalog/getCandidateColors.js';
+import { getStarterColors } from '../../core/editing/getStarterColors.js';
+import { countBeads } from '../../core/inventory/countBeads.js';
+import { sortMaterials } from '../../core/inventory/sortMaterials.js';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
+
+// Counting reads every cell, so it waits for a pause between edits.
+const RECOUNT_DELAY_MS = 1000;
+
+function removeRepeatedColors(colors) {
+    return [...new Map(colors.map((color) => [color.code, color])).values()];
+}
+
+/**
+ * Returns the colors on offer and the current one. They start as the pattern's colors by count, and later ones are
+ * appended, so no color moves or disappears during editing. A blank board also offers a basic set.
+ */
+export function useEditorColors(project) {
+    const { brandId, kitId, origin, isSample } = project;
+    const settledProject = useDebouncedValue(project, RECOUNT_DELAY_MS);
+    const usedColors = useMemo(
+        () => sortMaterials(countBeads(settledProject), 'count').map(({ color }) => color),
+        [settledProject],
+    );
+    const [initialColors] = useState(usedColors);
+    const [chosenColors, setChosenColors] = useState([]);
+    const selectColor = useCallback((color) => setChosenColors((previousColors) => [...previousColors, color]), []);
+
+    return useMemo(() => {
+        // An undo can change the brand.
+        const isInBrand = (color) => color.brandId === brandId;
+        const needsStarterColors = (origin === 'blank' && !isSample) || !usedColors.some(isInBrand);
+        const starterColors = needsStarterColors ? getStarterColors(getCandidateColors({ brandId, kitId })) : [];
+        const colors = removeRepeatedColors(
+            [...initialColors, ...starterColors, ...chosenColors, ...usedColors].filter(isInBrand),
+        );
+        return { colors, color: chosenColors.findLast(isInBrand) ?? colors[0], selectColor };
+    }, [brandId, kitId, origin, isSample, initialColors, chosenColors, usedColors, selectColor]);
+}
