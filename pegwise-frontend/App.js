@@ -12,11 +12,18 @@ import AppErrorBoundary from './src/components/AppErrorBoundary.js';
 import OverlayHost from './src/components/OverlayHost.js';
 import AppProviders from './src/contexts/AppProviders.js';
 import { OpenProjectProvider } from './src/contexts/OpenProjectContext.js';
+import AboutScreen from './src/screens/About/AboutScreen.js';
+import BuildScreen from './src/screens/Build/BuildScreen.js';
+import BuildBoardScreen from './src/screens/BuildBoard/BuildBoardScreen.js';
 import ColorsScreen from './src/screens/Colors/ColorsScreen.js';
 import EditorScreen from './src/screens/Editor/EditorScreen.js';
 import ExportScreen from './src/screens/Export/ExportScreen.js';
+import GalleryScreen from './src/screens/Gallery/GalleryScreen.js';
 import InventoryScreen from './src/screens/Inventory/InventoryScreen.js';
+import PointHistoryScreen from './src/screens/PointHistory/PointHistoryScreen.js';
 import ProjectsScreen from './src/screens/Projects/ProjectsScreen.js';
+import SettingsScreen from './src/screens/Settings/SettingsScreen.js';
+import StoreScreen from './src/screens/Store/StoreScreen.js';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -37,11 +44,18 @@ function RootStack() {
             <Stack.Group>
                 <Stack.Screen name="Projects" component={ProjectsScreen} />
                 <Stack.Screen name="Inventory" component={InventoryScreen} />
+                <Stack.Screen name="Gallery" component={GalleryScreen} />
+                <Stack.Screen name="Settings" component={SettingsScreen} />
+                <Stack.Screen name="About" component={AboutScreen} />
+                <Stack.Screen name="Store" component={StoreScreen} />
+                <Stack.Screen name="PointHistory" component={PointHistoryScreen} />
             </Stack.Group>
             <Stack.Group screenLayout={renderProjectRoute}>
                 <Stack.Screen name="Colors" component={ColorsScreen} />
                 <Stack.Screen name="Export" component={ExportScreen} />
                 <Stack.Screen name="Editor" component={EditorScreen} />
+                <Stack.Screen name="Build" component={BuildScreen} />
+                <Stack.Screen name="BuildBoard" component={BuildBoardScreen} />
             </Stack.Group>
         </Stack.Navigator>
     );

@@ -9,7 +9,20 @@ import { spacing } from '../../styles/tokens.js';
 import { getGalleryDesign } from '../../utilities/galleryDesigns.js';
 import SampleTile from './SampleTile.js';
 
-const FEATURED_DESIGN_IDS = ['strawberry', 'toadstool', 'cactus', 'rainbow', 'fox', 'whale'];
+const FEATURED_DESIGN_IDS = [
+    'strawberry',
+    'toadstool',
+    'cactus',
+    'rainbow',
+    'fox',
+    'bubbleTea',
+    'penguin',
+    'rocket',
+    'butterfly',
+    'cat',
+    'lighthouse',
+    'cupcake',
+];
 
 /** The samples that the user has changed, then the featured ones. The row scrolls under its parent's side padding. */
 export default function SamplesRow() {

@@ -1,6 +1,6 @@
 import { summarizeDamagedProject, summarizeProject } from './projectSummary.js';
 
-/** Resolves to the summary of a project directory, or to `null` when the directory holds no committed project. */
+/** Resolves to the summary of a project directory, or to `null` when it holds no committed project. */
 async function resolveSummary(repository, projectId, cachedSummary) {
     const [newestNumber] = repository.listRevisionNumbers(projectId);
     if (newestNumber === undefined) {
@@ -14,7 +14,10 @@ async function resolveSummary(repository, projectId, cachedSummary) {
         return summarizeProject(project, revision.number);
     } catch (error) {
         const isFirstManifestTruncated = newestNumber === 1 && error.cause instanceof SyntaxError;
-        return isFirstManifestTruncated && !cachedSummary ? null : summarizeDamagedProject(projectId, cachedSummary);
+        if (isFirstManifestTruncated && !cachedSummary) {
+            return null;
+        }
+        throw error;
     }
 }
 
@@ -26,11 +29,16 @@ export async function reconcileSummaries(repository, cachedSummaries) {
     const cachedSummariesById = new Map(cachedSummaries.map((summary) => [summary.id, summary]));
     const summaries = [];
     for (const projectId of repository.listProjectIds()) {
-        const summary = await resolveSummary(repository, projectId, cachedSummariesById.get(projectId));
-        if (summary) {
-            summaries.push(summary);
-        } else {
-            repository.deleteProject(projectId);
+        const cachedSummary = cachedSummariesById.get(projectId);
+        try {
+            const summary = await resolveSummary(repository, projectId, cachedSummary);
+            if (summary) {
+                summaries.push(summary);
+            } else {
+                repository.deleteProject(projectId);
+            }
+        } catch {
+            summaries.push(summarizeDamagedProject(projectId, cachedSummary));
         }
     }
     return summaries;

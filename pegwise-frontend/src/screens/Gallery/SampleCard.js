@@ -1,0 +1,13 @@
+import StoredProjectCard from '../../components/StoredProjectCard.js';
+import { useSampleCard } from '../../hooks/useSampleCard.js';
+import DesignCard from './DesignCard.js';
+
+export default function SampleCard({ design, width }) {
+    const { summary, cardProps } = useSampleCard(design);
+
+    return summary ? (
+        <StoredProjectCard summary={summary} width={width} {...cardProps} />
+    ) : (
+        <DesignCard design={design} width={width} {...cardProps} />
+    );
+}

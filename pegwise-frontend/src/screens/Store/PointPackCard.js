@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import BeadSwatch from '../../components/BeadSwatch.js';
+import Card from '../../components/Card.js';
+import Text from '../../components/Text.js';
+import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { colors, spacing } from '../../styles/tokens.js';
+import PurchaseButton from './PurchaseButton.js';
+
+/** `coinCount` is the number of golden beads that illustrate the pack. */
+export default function PointPackCard({ points, coinCount, offer }) {
+    const { getText } = useLocalization();
+
+    return (
+        <Card style={styles.card}>
+            <View style={styles.coins}>
+                {Array.from({ length: coinCount }, (_, coinIndex) => (
+                    <BeadSwatch key={coinIndex} hex={colors.pointBalanceBackground} />
+                ))}
+            </View>
+            <Text variant="title" align="center">
+                {getText('common.pointCount', { count: points })}
+            </Text>
+            <PurchaseButton
+                offer={offer}
+                label={offer.price}
+                screenReaderLabel={getText('store.points.buy', { points, price: offer.price })}
+                isCompact
+            />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { flex: 1, gap: spacing.xs },
+    coins: { flexDirection: 'row', justifyContent: 'center', paddingVertical: spacing.xs },
+    hint: { flexGrow: 1, marginBottom: spacing.sm },
+});
