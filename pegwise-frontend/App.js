@@ -16,6 +16,7 @@ import AboutScreen from './src/screens/About/AboutScreen.js';
 import BuildScreen from './src/screens/Build/BuildScreen.js';
 import BuildBoardScreen from './src/screens/BuildBoard/BuildBoardScreen.js';
 import ColorsScreen from './src/screens/Colors/ColorsScreen.js';
+import CompareScreen from './src/screens/Compare/CompareScreen.js';
 import EditorScreen from './src/screens/Editor/EditorScreen.js';
 import ExportScreen from './src/screens/Export/ExportScreen.js';
 import GalleryScreen from './src/screens/Gallery/GalleryScreen.js';
@@ -56,6 +57,7 @@ function RootStack() {
                 <Stack.Screen name="Editor" component={EditorScreen} />
                 <Stack.Screen name="Build" component={BuildScreen} />
                 <Stack.Screen name="BuildBoard" component={BuildBoardScreen} />
+                <Stack.Screen name="Compare" component={CompareScreen} />
             </Stack.Group>
         </Stack.Navigator>
     );
