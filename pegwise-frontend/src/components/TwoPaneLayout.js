@@ -3,7 +3,7 @@ import { useLayout } from '../hooks/useLayout.js';
 import AppliedInsets from './AppliedInsets.js';
 
 /** `primary` fills the space above `secondary`, or beside it in a wide window. Both stay mounted on rotation. */
-export default function TwoPaneLayout({ primary, secondary }) {
+export default function TwoPaneLayout({ primary, secondary, sideWidth }) {
     const { isTwoPane, sidePaneWidth } = useLayout();
 
     return (
@@ -11,7 +11,7 @@ export default function TwoPaneLayout({ primary, secondary }) {
             <View style={styles.fill}>
                 <AppliedInsets isBottomApplied={Boolean(secondary) && !isTwoPane}>{primary}</AppliedInsets>
             </View>
-            {secondary && <View style={isTwoPane && { width: sidePaneWidth }}>{secondary}</View>}
+            {secondary && <View style={isTwoPane && { width: sideWidth ?? sidePaneWidth }}>{secondary}</View>}
         </View>
     );
 }

@@ -10,6 +10,7 @@ import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { replaceColors } from '../../core/editing/replaceColors.js';
 import { useUndoSnackbar } from '../../hooks/useUndoSnackbar.js';
+import { sizes } from '../../styles/tokens.js';
 import MaterialList from './MaterialList.js';
 import PaletteCard from './PaletteCard.js';
 import ReplaceColorSheet from './ReplaceColorSheet.js';
@@ -39,8 +40,8 @@ export default function ColorsScreen() {
         <ProjectScreen activeTab="Colors" headerActions={<HistoryButtons />}>
             <PreviewPanes
                 preview={
-                    <Card style={styles.fill}>
-                        <PatternPreview pattern={project} style={styles.fill} />
+                    <Card style={[styles.previewCard, { aspectRatio: project.widthCells / project.heightCells }]}>
+                        <PatternPreview pattern={project} label={project.name} style={styles.fill} />
                     </Card>
                 }
             >
@@ -76,5 +77,6 @@ export default function ColorsScreen() {
 }
 
 const styles = StyleSheet.create({
+    previewCard: { width: '100%', minHeight: sizes.buttonHeight, maxHeight: '100%', alignSelf: 'center' },
     fill: { flex: 1 },
 });

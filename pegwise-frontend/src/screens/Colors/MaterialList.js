@@ -43,7 +43,7 @@ export default function MaterialList({ materials, onSelectCode, children }) {
 
     const cardHeader = (
         <View style={styles.cardHeader}>
-            <Text variant="label" color="textSecondary" style={styles.totals}>
+            <Text variant="caption" color="textSecondary" style={styles.totals}>
                 {formatBeadTotals(
                     materials.map(({ beadCount }) => beadCount),
                     getText,
@@ -57,7 +57,7 @@ export default function MaterialList({ materials, onSelectCode, children }) {
                 isCompact
                 onPress={() => setSortKey(sortKey === 'count' ? 'code' : 'count')}
             />
-            <Text variant="label" color="textSecondary" style={styles.columnLabel}>
+            <Text variant="caption" color="textSecondary" style={styles.columnLabel}>
                 {getText('inventory.owned')}
             </Text>
         </View>

@@ -14,7 +14,7 @@ export default function PaletteCard({ onChangeBrand, onChangeKit }) {
 
     return (
         <Card style={styles.card}>
-            {!isTwoPane && <PatternPreview pattern={project} style={styles.preview} />}
+            {!isTwoPane && <PatternPreview pattern={project} label={project.name} style={styles.preview} />}
             <View style={styles.controls}>
                 <BrandPicker brandId={project.brandId} onChange={onChangeBrand} />
                 <KitPicker brandId={project.brandId} kitId={project.kitId} onChange={onChangeKit} />
