@@ -1,0 +1,14 @@
+import { rateLimit } from 'express-rate-limit';
+import { RequestError } from '../service/RequestError.js';
+
+const WINDOW_MS = 60_000;
+
+/** Returns middleware that allows `limit` requests a minute from one address. The counts stay in process memory. */
+export function createRateLimiter(parameter, limit) {
+    return rateLimit({
+        windowMs: WINDOW_MS,
+        limit,
+        handler: (_request, _response, next) =>
+            next(new RequestError(429, parameter, `${parameter} must be at most ${limit}`)),
+    });
+}

@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { startBackend } from './support/startBackend.js';
+import { FACE_PNG } from './support/testImages.js';
+import { waitUntil } from './support/waitUntil.js';
+
+async function startTestBackend(testContext, options) {
+    const backend = await startBackend(options);
+    testContext.after(backend.stopBackend);
+    return backend;
+}
+
+/** Returns the id of a job that a worker is rendering. */
+async function startRendering(backend) {
+    const jobId = await backend.submitJob({ imageBytes: FACE_PNG, style: 'cute', tier: 'standard' });
+    await waitUntil(async () => (await backend.getJob(jobId)).status === 'generating');
+    return jobId;
+}
+
+test('another worker finishes the job of a killed worker', async (testContext) => {
+    const backend = await startTestBackend(testContext, {
+        workerCount: 1,
+        serverEnvironment: { ATTEMPT_TIMEOUT_SECONDS: 1 },
+    });
+    const jobId = await startRendering(backend);
+
+    await backend.workers[0].stopProcess('SIGKILL');
+    await backend.startWorker();
+
+    assert.equal((await backend.waitForJobEnd(jobId)).status, 'succeeded');
+});
+
+test('the job of the only worker fails at 90 s and loses its upload when that worker is killed', async (testContext) => {
+    const backend = await startTestBackend(testContext, { workerCount: 1 });
+    const jobId = await startRendering(backend);
+
+    await backend.workers[0].stopProcess('SIGKILL');
+    await backend.setJobAge(jobId, 91);
+    await backend.waitForJobEnd(jobId);
+
+    const { status, error, upload } = await backend.getJobRow(jobId);
+    assert.deepEqual({ status, error, upload }, { status: 'failed', error: 'timeout', upload: null });
+});
+
+test('a job succeeds although the database was down when its result was ready', async (testContext) => {
+    const backend = await startTestBackend(testContext, {
+        workerCount: 1,
+        hasDatabaseProxy: true,
+        serverEnvironment: { ATTEMPT_TIMEOUT_SECONDS: 1 },
+    });
+    const jobId = await startRendering(backend);
+
+    backend.databaseProxy.setAvailable(false);
+    await waitUntil(() => backend.workers[0].logEntries.some(({ msg }) => msg === 'job failed'));
+    backend.databaseProxy.setAvailable(true);
+
+    assert.equal((await backend.waitForJobEnd(jobId)).status, 'succeeded');
+});
+
+test('the health check answers 503 while the database is down', async (testContext) => {
+    const backend = await startTestBackend(testContext, { hasDatabaseProxy: true });
+
+    backend.databaseProxy.setAvailable(false);
+
+    assert.equal((await backend.sendRequest('/health')).statusCode, 503);
+});
+
+test('on SIGTERM a worker finishes its job and exits with code 0', async (testContext) => {
+    const backend = await startTestBackend(testContext, { workerCount: 1 });
+    const jobId = await startRendering(backend);
+
+    const exitCode = await backend.workers[0].stopProcess('SIGTERM');
+
+    assert.deepEqual([exitCode, (await backend.getJob(jobId)).status], [0, 'succeeded']);
+});
+
+test('on SIGTERM the API closes its idle connections and exits with code 0', async (testContext) => {
+    const backend = await startTestBackend(testContext);
+    await backend.sendRequest('/health');
+
+    assert.equal(await backend.server.stopProcess('SIGTERM'), 0);
+});
