@@ -6,8 +6,15 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
     '@?expo',
     '@react-navigation',
     '@shopify/react-native-skia',
+    'image-dimensions',
     'lucide-react-native',
     'react-error-boundary',
+];
+
+const transformIgnorePatterns = [
+    `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/',
 ];
 
 function createPlatformProject(platform) {
@@ -19,12 +26,11 @@ function createPlatformProject(platform) {
         testPathIgnorePatterns: [`${TESTS_DIRECTORY}/core/`],
         setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/react-native-skia/jestSetup.js'],
         setupFilesAfterEnv: [`${TESTS_DIRECTORY}/support/setupNativeMocks.js`],
-        transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
-        transformIgnorePatterns: [
-            `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
-            '/node_modules/react-native-(reanimated|worklets)/plugin/',
-            '/node_modules/@react-native/babel-preset/',
-        ],
+        transform: {
+            '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+            '\\.(png|jpg|webp|ttf)$': `${TESTS_DIRECTORY}/support/assetTransformer.cjs`,
+        },
+        transformIgnorePatterns,
     };
 }
 
@@ -32,7 +38,7 @@ export default {
     testTimeout: 60_000,
     projects: [
         // src/core imports no platform module, so its tests run once.
-        { displayName: 'core', testMatch: [`${TESTS_DIRECTORY}/core/**/*.test.js`] },
+        { displayName: 'core', testMatch: [`${TESTS_DIRECTORY}/core/**/*.test.js`], transformIgnorePatterns },
         createPlatformProject('ios'),
         createPlatformProject('android'),
     ],

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-/** Turns the iOS back swipe off while the calling component is mounted, so that it cannot take over a drag. */
+/** Turns off the iOS back swipe while the caller is mounted, so that a drag can start at the left edge. */
 export function useDisabledBackSwipe() {
     const navigation = useNavigation();
 

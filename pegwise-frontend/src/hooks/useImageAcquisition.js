@@ -1,0 +1,100 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Linking } from 'react-native';
+import { useDialog } from '../contexts/DialogContext.js';
+import { useLocalization } from '../contexts/LocalizationContext.js';
+import { useServices } from '../contexts/ServicesContext.js';
+import { createTemporaryUri } from '../utilities/createTemporaryUri.js';
+import { useImageErrorDialog } from './useImageErrorDialog.js';
+
+const FILE_EXTENSION_PATTERN = /\.\w+$/;
+
+// Route Camera returns its image file in the `capturedImage` parameter of the route that opened it.
+function useCameraRoute(onImage) {
+    const navigation = useNavigation();
+    const route = useRoute();
+    const capturedImage = route.params?.capturedImage;
+    const handleImage = useEffectEvent(onImage);
+
+    useEffect(() => {
+        if (capturedImage) {
+            navigation.setParams({ capturedImage: undefined });
+            handleImage({ ...capturedImage, name: null });
+        }
+    }, [navigation, capturedImage]);
+
+    return () => navigation.navigate('Camera', { returnRouteName: route.name });
+}
+
+/**
+ * Returns the ways to bring an image into the app, and shows their errors. `onImage` receives
+ * `{ uri, width, height, name }`: a temporary image file that it must delete, and its name or `null`.
+ */
+export function useImageAcquisition(onImage) {
+    const navigation = useNavigation();
+    const { assetLoader, fileStore, imageDecoder, pickers } = useServices();
+    const { getText } = useLocalization();
+    const { confirmAction } = useDialog();
+    const showImageError = useImageErrorDialog();
+    const takePhoto = useCameraRoute(onImage);
+    const [isImporting, setIsImporting] = useState(false);
+    const isAcquiringRef = useRef(false);
+
+    async function importFile({ uri, name }) {
+        setIsImporting(true);
+        const imageFile = await imageDecoder.importImage(uri).finally(() => fileStore.deleteFile(uri));
+        if (navigation.isFocused()) {
+            await onImage({ ...imageFile, name: name?.replace(FILE_EXTENSION_PATTERN, '').trim() || null });
+        } else {
+            fileStore.deleteFile(imageFile.uri);
+        }
+    }
+
+    async function acquireImage(getFile) {
+        if (isAcquiringRef.current) {
+            return;
+        }
+        isAcquiringRef.current = true;
+        try {
+            const file = await getFile();
+            if (file) {
+                await importFile(file);
+            }
+        } catch (error) {
+            showImageError(error);
+        } finally {
+            isAcquiringRef.current = false;
+            setIsImporting(false);
+        }
+    }
+
+    async function pickLibraryFile() {
+        try {
+            return await pickers.pickLibraryImage();
+        } catch {
+            const shouldOpenSettings = await confirmAction({
+                title: getText('imageImport.libraryErrorTitle'),
+                message: getText('imageImport.libraryErrorMessage'),
+                confirmLabel: getText('common.openSettings'),
+            });
+            if (shouldOpenSettings) {
+                await Linking.openSettings();
+            }
+            return null;
+        }
+    }
+
+    async function copyAssetFile(assetModule, name) {
+        const uri = createTemporaryUri(fileStore, 'png');
+        fileStore.writeBytes(uri, await assetLoader.readAssetBytes(assetModule));
+        return { uri, name };
+    }
+
+    return {
+        takePhoto,
+        pickLibraryImage: () => acquireImage(pickLibraryFile),
+        pickImageFile: () => acquireImage(() => pickers.pickImageFile()),
+        importAssetImage: (assetModule, name) => acquireImage(() => copyAssetFile(assetModule, name)),
+        isImporting,
+    };
+}
