@@ -13,14 +13,18 @@ import OverlayHost from './src/components/OverlayHost.js';
 import AppProviders from './src/contexts/AppProviders.js';
 import { OpenProjectProvider } from './src/contexts/OpenProjectContext.js';
 import AboutScreen from './src/screens/About/AboutScreen.js';
+import AdjustImageScreen from './src/screens/AdjustImage/AdjustImageScreen.js';
 import BuildScreen from './src/screens/Build/BuildScreen.js';
 import BuildBoardScreen from './src/screens/BuildBoard/BuildBoardScreen.js';
+import CameraScreen from './src/screens/Camera/CameraScreen.js';
 import ColorsScreen from './src/screens/Colors/ColorsScreen.js';
 import CompareScreen from './src/screens/Compare/CompareScreen.js';
 import EditorScreen from './src/screens/Editor/EditorScreen.js';
 import ExportScreen from './src/screens/Export/ExportScreen.js';
 import GalleryScreen from './src/screens/Gallery/GalleryScreen.js';
+import GridSetupScreen from './src/screens/GridSetup/GridSetupScreen.js';
 import InventoryScreen from './src/screens/Inventory/InventoryScreen.js';
+import NewSourceScreen from './src/screens/NewSource/NewSourceScreen.js';
 import PointHistoryScreen from './src/screens/PointHistory/PointHistoryScreen.js';
 import ProjectsScreen from './src/screens/Projects/ProjectsScreen.js';
 import SettingsScreen from './src/screens/Settings/SettingsScreen.js';
@@ -50,6 +54,8 @@ function RootStack() {
                 <Stack.Screen name="About" component={AboutScreen} />
                 <Stack.Screen name="Store" component={StoreScreen} />
                 <Stack.Screen name="PointHistory" component={PointHistoryScreen} />
+                <Stack.Screen name="NewSource" component={NewSourceScreen} />
+                <Stack.Screen name="Camera" component={CameraScreen} />
             </Stack.Group>
             <Stack.Group screenLayout={renderProjectRoute}>
                 <Stack.Screen name="Colors" component={ColorsScreen} />
@@ -58,6 +64,8 @@ function RootStack() {
                 <Stack.Screen name="Build" component={BuildScreen} />
                 <Stack.Screen name="BuildBoard" component={BuildBoardScreen} />
                 <Stack.Screen name="Compare" component={CompareScreen} />
+                <Stack.Screen name="AdjustImage" component={AdjustImageScreen} />
+                <Stack.Screen name="GridSetup" component={GridSetupScreen} />
             </Stack.Group>
         </Stack.Navigator>
     );

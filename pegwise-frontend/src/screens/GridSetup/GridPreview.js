@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import Badge from '../../components/Badge.js';
+import Card from '../../components/Card.js';
+import PatternPreview from '../../components/PatternPreview.js';
+import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { getBoardCount } from '../../core/boards/boardLayout.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { radii, spacing } from '../../styles/tokens.js';
+
+const PORTRAIT_HEIGHT_FRACTION = 0.27;
+const MILLIMETERS_PER_CENTIMETER = 10;
+
+/**
+ * The pattern above its size in cells, beads, boards and centimeters. `layout` has the grid and board fields.
+ * `children` float over the pattern.
+ */
+export default function GridPreview({ pattern, layout, beadCount = null, hasBoardLines, children }) {
+    const { getText } = useLocalization();
+    const { isTwoPane, height } = useLayout();
+    const { widthCells, heightCells, pegPitchMm } = layout;
+    const getCentimeters = (cellCount) => Math.round(cellCount * pegPitchMm) / MILLIMETERS_PER_CENTIMETER;
+    const badgeLabels = [
+        getText('common.gridSize', { width: widthCells, height: heightCells }),
+        beadCount !== null && getText('common.beadCount', { count: beadCount }),
+        getText('common.boardCount', { count: getBoardCount(layout) }),
+        getText('gridSetup.finishedSize', { width: getCentimeters(widthCells), height: getCentimeters(heightCells) }),
+    ].filter(Boolean);
+
+    return (
+        <Card style={[styles.card, isTwoPane && styles.fill]}>
+            <View style={isTwoPane ? styles.fill : { height: Math.round(height * PORTRAIT_HEIGHT_FRACTION) }}>
+                <PatternPreview
+                    pattern={pattern}
+                    label={getText('gridSetup.preview')}
+                    hasBoardLines={hasBoardLines}
+                    borderRadius={radii.input}
+                    style={styles.fill}
+                />
+                {children}
+            </View>
+            <View accessible role="summary" aria-label={badgeLabels.join(', ')} style={styles.badges}>
+                {badgeLabels.map((label) => (
+                    <Badge key={label} label={label} tone="accent" isSmall />
+                ))}
+            </View>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.sm },
+    fill: { flex: 1 },
+    badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
+});

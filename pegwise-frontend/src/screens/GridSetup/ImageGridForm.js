@@ -1,0 +1,133 @@
+import Shapes from 'lucide-react-native/icons/shapes';
+import { useMemo } from 'react';
+import ListCard from '../../components/ListCard.js';
+import Notice from '../../components/Notice.js';
+import PreviewLayout from '../../components/PreviewLayout.js';
+import SegmentedControl from '../../components/SegmentedControl.js';
+import SwitchRow from '../../components/SwitchRow.js';
+import TaskProgress from '../../components/TaskProgress.js';
+import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { useOpenProject } from '../../contexts/OpenProjectContext.js';
+import { PRESET_IDS } from '../../core/conversion/presets.js';
+import { countBeads } from '../../core/inventory/countBeads.js';
+import BoardCard from './BoardCard.js';
+import GridPreview from './GridPreview.js';
+import GridSizeFields from './GridSizeFields.js';
+import { isLargeGrid, PRESET_SIZES } from './gridSizes.js';
+import PresetOptions from './PresetOptions.js';
+import SaveButton from './SaveButton.js';
+import SubjectMaskRow from './SubjectMask/SubjectMaskRow.js';
+import { useBoardDraft } from './useBoardDraft.js';
+import { useConversionDraft } from './useConversionDraft.js';
+import { usePatternSaving } from './usePatternSaving.js';
+import { usePreviewPatterns } from './usePreviewPatterns.js';
+
+const FIT_MODES = ['proportion', 'fit'];
+
+function StyleAndSizeFields({ conversion, board, isFlatArtwork, presetPatterns, colorCount }) {
+    const { getText } = useLocalization();
+    const { draft, sizeFields, selectPreset } = conversion;
+    const { presetId } = draft.conversionOptions;
+
+    return (
+        <>
+            {isFlatArtwork && presetId !== PRESET_IDS.flatArtwork && (
+                <Notice
+                    icon={Shapes}
+                    message={getText('gridSetup.flatSuggestion')}
+                    actionLabel={getText('gridSetup.flatSuggestionAction')}
+                    onAction={() => selectPreset(PRESET_IDS.flatArtwork)}
+                />
+            )}
+            <PresetOptions
+                presetId={presetId}
+                presetPatterns={presetPatterns}
+                colorCount={colorCount}
+                isCoarse={isLargeGrid(draft)}
+                onSelect={selectPreset}
+            />
+            <GridSizeFields sizeFields={sizeFields} board={board} />
+            <SegmentedControl
+                label={getText('gridSetup.fitMode')}
+                options={FIT_MODES.map((value) => ({ value, label: getText(`gridSetup.fitModes.${value}`) }))}
+                value={sizeFields.fitMode}
+                onChange={sizeFields.setFitMode}
+            />
+        </>
+    );
+}
+
+/** `source` is the value of `useGridSource`. */
+export default function ImageGridForm({ source, saveLabel }) {
+    const { getText } = useLocalization();
+    const project = useOpenProject()?.project;
+    const conversion = useConversionDraft(source);
+    const { board, boardFields } = useBoardDraft();
+    const { draft, isPixelForPixel } = conversion;
+    const preview = usePreviewPatterns(source.image, draft, conversion.isUnchanged ? project : null);
+    const { pattern } = preview;
+    const savePattern = usePatternSaving({ source, conversion, board, pattern });
+
+    const materials = useMemo(() => pattern && countBeads(pattern), [pattern]);
+    const beadCount = materials?.reduce((total, material) => total + material.beadCount, 0);
+    // A small grid converts so quickly that saving can wait for it, and the button need not flicker.
+    const isConversionReady = pattern !== null || (preview.isPending && !isLargeGrid(draft));
+    const canSave = isConversionReady && !conversion.isInvalid && !boardFields.isInvalid;
+    const canCancel = isLargeGrid(draft) && !isPixelForPixel;
+    const cancelConversion = () => conversion.sizeFields.selectPresetSize(PRESET_SIZES.large);
+
+    return (
+        <PreviewLayout
+            preview={
+                <GridPreview pattern={preview.visiblePattern} layout={{ ...draft, ...board }} beadCount={beadCount}>
+                    {preview.isPending && (
+                        <TaskProgress
+                            message={getText('gridSetup.converting')}
+                            progress={preview.progress}
+                            onCancel={canCancel ? cancelConversion : undefined}
+                        />
+                    )}
+                </GridPreview>
+            }
+            footer={<SaveButton label={saveLabel} isDisabled={!canSave} onSave={savePattern} />}
+        >
+            {preview.error && (
+                <Notice
+                    tone="error"
+                    message={getText('gridSetup.conversionError')}
+                    actionLabel={getText('common.tryAgain')}
+                    onAction={preview.retryConversion}
+                />
+            )}
+            {beadCount === 0 && <Notice tone="warning" message={getText('gridSetup.noBeads')} />}
+            {source.pixelGrid && (
+                <ListCard>
+                    <SwitchRow
+                        title={getText('gridSetup.pixelForPixel')}
+                        subtitle={getText('gridSetup.pixelForPixelHint', source.pixelGrid)}
+                        value={isPixelForPixel}
+                        onChange={conversion.setPixelForPixel}
+                    />
+                </ListCard>
+            )}
+            {!isPixelForPixel && (
+                <StyleAndSizeFields
+                    conversion={conversion}
+                    board={board}
+                    isFlatArtwork={source.isFlatArtwork}
+                    presetPatterns={preview.presetPatterns}
+                    colorCount={materials?.length ?? null}
+                />
+            )}
+            <ListCard>
+                <SubjectMaskRow
+                    image={source.image}
+                    subjectMask={draft.conversionOptions.subjectMask}
+                    maskStrokes={draft.conversionOptions.maskStrokes}
+                    onChange={conversion.setMask}
+                />
+            </ListCard>
+            <BoardCard fields={boardFields} />
+        </PreviewLayout>
+    );
+}

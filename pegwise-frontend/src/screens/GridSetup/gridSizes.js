@@ -1,0 +1,28 @@
+import { getGridSize } from '../../core/conversion/getGridSize.js';
+import { clampNumber } from '../../core/math/clampNumber.js';
+
+/** The side of each square preset: one, four and nine midi boards. */
+export const PRESET_SIZES = { small: 29, medium: 58, large: 87 };
+
+// Above this, a conversion takes about a second on a phone.
+const MAX_SMALL_CELL_COUNT = 120 * 120;
+
+/** Returns the largest grid for `image` that fits in `presetSize` x `presetSize`, and so on the preset's boards. */
+export function getPresetGridSize(presetSize, fitMode, image) {
+    if (fitMode !== 'proportion') {
+        return { widthCells: presetSize, heightCells: presetSize };
+    }
+    // From this width, the proportional height rounds to more than `presetSize`.
+    const overflowWidth = Math.ceil(((presetSize + 0.5) * image.width) / image.height);
+    return getGridSize({ widthCells: clampNumber(overflowWidth - 1, 1, presetSize), fitMode }, image);
+}
+
+export function isLargeGrid({ widthCells, heightCells }) {
+    return widthCells * heightCells > MAX_SMALL_CELL_COUNT;
+}
+
+/** Returns a grid of the same shape that converts quickly. A small grid is returned as it is. */
+export function getCoarseGridSize({ widthCells, heightCells }) {
+    const scale = isLargeGrid({ widthCells, heightCells }) ? PRESET_SIZES.large / Math.max(widthCells, heightCells) : 1;
+    return { widthCells: Math.round(widthCells * scale), heightCells: Math.round(heightCells * scale) };
+}

@@ -1,0 +1,28 @@
+import { useDialog } from '../../contexts/DialogContext.js';
+import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { countProgress } from '../../core/boards/countProgress.js';
+
+/** Returns `confirmLosses(project, { hasNewCrop })`, which asks first if regenerating the pattern loses anything. */
+export function useLossConfirmation() {
+    const { getText } = useLocalization();
+    const { confirmAction } = useDialog();
+
+    return async function confirmLosses(project, { hasNewCrop }) {
+        const { markedCount } = countProgress(project);
+        const lossIds = [
+            project.hasManualEdits && 'edits',
+            markedCount > 0 && 'progress',
+            hasNewCrop && project.conversionOptions.subjectMask && 'mask',
+            hasNewCrop && project.cartoonUri && (project.cartoonJobId ? 'paidCartoon' : 'cartoon'),
+        ].filter(Boolean);
+        if (lossIds.length === 0) {
+            return true;
+        }
+        const lossLines = lossIds.map((lossId) => `• ${getText(`gridSetup.losses.${lossId}`, { count: markedCount })}`);
+        return confirmAction({
+            title: getText('gridSetup.remakeTitle'),
+            message: [getText('gridSetup.remakeMessage'), ...lossLines].join('\n'),
+            confirmLabel: getText('gridSetup.remake'),
+        });
+    };
+}
