@@ -1,8 +1,4 @@
-// Formulas and constants: CSS Color Module Level 4, "Sample code for color conversions".
-const D65_WHITE_X = 0.3127 / 0.329;
-const D65_WHITE_Z = (1 - 0.3127 - 0.329) / 0.329;
-const LAB_EPSILON = 216 / 24389;
-const LAB_KAPPA = 24389 / 27;
+import { D65_WHITE_X, D65_WHITE_Z, LAB_EPSILON, LAB_KAPPA } from './labConstants.js';
 
 const LINEAR_VALUES = Array.from({ length: 256 }, (_, channel) => {
     const value = channel / 255;

@@ -28,3 +28,8 @@ export const COARSE_BIN_COUNT = 4096;
 export function getCoarseBinIndex(packedRgb) {
     return ((packedRgb >> 12) & 0xf00) | ((packedRgb >> 8) & 0xf0) | ((packedRgb >> 4) & 0xf);
 }
+
+/** Returns the Rec. 601 luma, from 0 to 255. */
+export function getLuma(packedRgb) {
+    return 0.299 * (packedRgb >> 16) + 0.587 * ((packedRgb >> 8) & 0xff) + 0.114 * (packedRgb & 0xff);
+}

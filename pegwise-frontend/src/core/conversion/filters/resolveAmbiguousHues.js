@@ -1,0 +1,76 @@
+import { convertLabToPackedRgb } from '../../color/convertLabToPackedRgb.js';
+import { convertPackedRgbToLab } from '../../color/packedRgb.js';
+import { convertPolarToLab, getChroma, getHue } from '../../color/polarLab.js';
+import { createRamp } from '../../math/createRamp.js';
+import { mapColorGrid } from '../sampling/colorGrid.js';
+import { computeLocalMeans } from './computeLocalMeans.js';
+
+// A cell's surround is the mean hue of the orange to green cells near it. Hues are Lab angles in degrees.
+const SURROUND_RADIUS_FRACTION = 0.12;
+const SURROUND_HUE_RANGE = { min: 45, max: 150 };
+const MIN_SURROUND_CHROMA = 7;
+
+// Olive lies between brown and green in hue, and is darker and duller than yellow.
+const BROWN_HUE = 72;
+const getOliveHueWeight = createRamp(104, 97);
+const getDullWeight = createRamp(55, 42);
+const getDarkWeight = createRamp(88, 72);
+
+const getHueContrastWeight = createRamp(12, 17);
+const getOrangeSurroundWeight = createRamp(76, 70);
+const getWarmSurroundWeight = createRamp(116, 106);
+const BROWN_SHIFT_FRACTION = 0.8;
+const GREEN_SHIFT_DEGREES = 10;
+
+const getGrayWeight = createRamp(10, 5);
+const getTintWeight = createRamp(7, 12);
+const getPaleWeight = createRamp(28, 16);
+const GRAY_CHROMA_REDUCTION = 0.45;
+const TINT_CHROMA_GAIN = 0.2;
+// Shadows and clouds are bluish, and would get vivid blue beads.
+const MAX_TINT_HUE = 180;
+
+function getSurroundHue(color) {
+    const lab = convertPackedRgbToLab(color);
+    const hue = getHue(lab);
+    const isInRange = hue >= SURROUND_HUE_RANGE.min && hue <= SURROUND_HUE_RANGE.max;
+    return isInRange && getChroma(lab) >= MIN_SURROUND_CHROMA ? hue : null;
+}
+
+function getOliveHueShift({ lightness, chroma, hue }, surroundHue) {
+    if (hue <= BROWN_HUE) {
+        return 0;
+    }
+    const oliveWeight = getOliveHueWeight(hue) * getDullWeight(chroma) * getDarkWeight(lightness);
+    const greenWeight = getHueContrastWeight(hue - surroundHue) * getOrangeSurroundWeight(surroundHue);
+    const brownWeight = (1 - greenWeight) * getWarmSurroundWeight(surroundHue);
+    return oliveWeight * (greenWeight * GREEN_SHIFT_DEGREES + brownWeight * BROWN_SHIFT_FRACTION * (BROWN_HUE - hue));
+}
+
+function getChromaScale(chroma, hue) {
+    const tintWeight = hue <= MAX_TINT_HUE ? getTintWeight(chroma) * getPaleWeight(chroma) : 0;
+    return 1 - GRAY_CHROMA_REDUCTION * getGrayWeight(chroma) + TINT_CHROMA_GAIN * tintWeight;
+}
+
+/**
+ * Moves colors that lie between two families of beads toward the family that a viewer sees.
+ *
+ * The same olive is seen as brown throughout hair or shaded fur, and as green where it contrasts with an orange
+ * surround, as in a cat's eye. A faint tint is seen as gray, and a slightly stronger one, such as pale skin, as a color.
+ */
+export async function resolveAmbiguousHues(colorGrid, scheduler) {
+    const radius = Math.ceil(SURROUND_RADIUS_FRACTION * Math.max(colorGrid.widthCells, colorGrid.heightCells));
+    const surroundHues = await computeLocalMeans(colorGrid, getSurroundHue, radius, scheduler.createStage(0, 0.4));
+
+    function getResolvedColor(color, cellIndex) {
+        const lab = convertPackedRgbToLab(color);
+        const lightness = lab[0];
+        const chroma = getChroma(lab);
+        const hue = getHue(lab);
+        const hueShift = getOliveHueShift({ lightness, chroma, hue }, surroundHues[cellIndex]);
+        return convertLabToPackedRgb(
+            convertPolarToLab(lightness, chroma * getChromaScale(chroma, hue), hue + hueShift),
+        );
+    }
+    return mapColorGrid(colorGrid, getResolvedColor, scheduler.createStage(0.4, 1));
+}

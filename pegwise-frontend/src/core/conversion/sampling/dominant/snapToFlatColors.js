@@ -1,0 +1,37 @@
+import { mapColorGrid } from '../colorGrid.js';
+import { findFlatColors } from './findFlatColors.js';
+import { getYuvDistance } from './getYuvDistance.js';
+
+// Colors that are equal in their upper 5 bits per channel share one search.
+const SEARCH_BIN_MASK = 0xf8f8f8;
+
+function findNearestColor(color, flatColors) {
+    let nearestColor = color;
+    let minDistance = Infinity;
+    for (let index = 0; index < flatColors.length; index++) {
+        const distance = getYuvDistance(color, flatColors[index]);
+        if (distance < minDistance) {
+            minDistance = distance;
+            nearestColor = flatColors[index];
+        }
+    }
+    return nearestColor;
+}
+
+/** Returns the grid with each color replaced by the nearest of those that `findFlatColors` finds with `options`. */
+export async function snapToFlatColors(colorGrid, options, scheduler) {
+    const flatColors = await findFlatColors(colorGrid, options, scheduler.createStage(0, 0.5));
+    const flatColorSet = new Set(flatColors);
+    const nearestColors = new Map();
+    function getFlatColor(color) {
+        if (flatColorSet.has(color)) {
+            return color;
+        }
+        const bin = color & SEARCH_BIN_MASK;
+        if (!nearestColors.has(bin)) {
+            nearestColors.set(bin, findNearestColor(color, flatColors));
+        }
+        return nearestColors.get(bin);
+    }
+    return mapColorGrid(colorGrid, getFlatColor, scheduler.createStage(0.5, 1));
+}
