@@ -1,21 +1,9 @@
 import { EMPTY_CELL } from '../../project/cellValue.js';
 import { getNeighborIndices } from '../getNeighborIndices.js';
+import { isIsolatedCell } from '../isolatedCells.js';
 
 // Each pass allows this fraction of maxAddedDifference. A cheap merge often makes a costlier one beside it unnecessary.
 const PASS_FRACTIONS = [0.2, 0.5, 1];
-
-/** Returns whether a cell has a bead whose color none of its four neighbors has. */
-export function isIsolatedCell({ widthCells, cells }, cellIndex) {
-    const cellValue = cells[cellIndex];
-    const x = cellIndex % widthCells;
-    return (
-        cellValue !== EMPTY_CELL &&
-        (x === 0 || cells[cellIndex - 1] !== cellValue) &&
-        (x === widthCells - 1 || cells[cellIndex + 1] !== cellValue) &&
-        cells[cellIndex - widthCells] !== cellValue &&
-        cells[cellIndex + widthCells] !== cellValue
-    );
-}
 
 /**
  * Returns a copy of `pattern` in which each isolated cell takes the best color of its neighbors, unless that adds more

@@ -1,0 +1,61 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { StyleSheet, View } from 'react-native';
+import PatternPreview from '../../../components/PatternPreview.js';
+import TaskProgress from '../../../components/TaskProgress.js';
+import Text from '../../../components/Text.js';
+import { useLocalization } from '../../../contexts/LocalizationContext.js';
+import { useLayout } from '../../../hooks/useLayout.js';
+import { colors, radii, sizes, spacing } from '../../../styles/tokens.js';
+
+// The preview takes this fraction of the window height that remains after the sheet's header, footer and first control.
+const FREE_HEIGHT_FRACTION = 0.42;
+const RESERVED_HEIGHT = 280;
+const MAX_HEIGHT = 320;
+
+/** A small picture of `project`, and a large one of the result of `previewTask`. */
+export default function SimplifyPreview({ project, savedColorCount, previewTask, onCancel }) {
+    const { getText } = useLocalization();
+    const { height } = useLayout();
+    const minHeight = Math.min((height - RESERVED_HEIGHT) * FREE_HEIGHT_FRACTION, MAX_HEIGHT);
+
+    return (
+        <View style={[styles.frame, { minHeight }]}>
+            <View style={styles.savedColumn}>
+                <PatternPreview pattern={project} label={getText('simplify.before')} style={styles.savedPattern} />
+                <Text variant="caption" color="textSecondary" align="center">
+                    {getText('common.colorCount', { count: savedColorCount })}
+                </Text>
+            </View>
+            <View style={styles.arrow}>
+                <ArrowRight size={sizes.smallIcon} color={colors.textSecondary} />
+            </View>
+            <PatternPreview
+                pattern={previewTask.value?.pattern ?? project}
+                label={getText('simplify.after')}
+                style={styles.previewPattern}
+            />
+            {previewTask.isPending && (
+                <TaskProgress
+                    message={getText('simplify.updating')}
+                    progress={previewTask.progress}
+                    onCancel={onCancel}
+                />
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    frame: {
+        flexGrow: 1,
+        flexDirection: 'row',
+        gap: spacing.xs,
+        padding: spacing.md,
+        borderRadius: radii.card,
+        backgroundColor: colors.background,
+    },
+    savedColumn: { flex: 2, justifyContent: 'center', gap: spacing.xs },
+    savedPattern: { flex: 0.5 },
+    arrow: { justifyContent: 'center' },
+    previewPattern: { flex: 5 },
+});
