@@ -1,13 +1,3 @@
-/** Returns the index in `cells` of the peg at `pegX` and `pegY` of `board`, or `null` for an unused leading peg. */
-export function getCellIndex({ widthCells }, board, pegX, pegY) {
-    const offsetX = pegX - board.leadingPegCount;
-    if (offsetX < 0) {
-        return null;
-    }
-    const x = board.x + (board.isMirrored ? board.width - 1 - offsetX : offsetX);
-    return (board.y + pegY) * widthCells + x;
-}
-
 /** Returns a copy of one board as the user sees it: mirrored when the board is, with its unused leading pegs. */
 export function extractBoardPattern(project, board) {
     const widthCells = board.leadingPegCount + board.width;

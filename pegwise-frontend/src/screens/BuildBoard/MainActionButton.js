@@ -1,0 +1,46 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button.js';
+import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { useOpenProject } from '../../contexts/OpenProjectContext.js';
+import { findUnfinishedBoardIndex, isFinished } from '../../core/boards/boardProgress.js';
+import { selectBoard } from '../../core/boards/buildPosition.js';
+import { useBuildProgress } from '../../hooks/useBuildProgress.js';
+import { useLayout } from '../../hooks/useLayout.js';
+
+/** The next step, always under the thumb: complete the selection, open the next board, or finish the piece. */
+export default function MainActionButton({ boardState, marking, onFinish }) {
+    const { getText } = useLocalization();
+    const { isNarrow } = useLayout();
+    const { session } = useOpenProject();
+    const buildProgress = useBuildProgress();
+    const { board, boardProgress, isolatedEntry } = boardState;
+
+    function getAction() {
+        if (isFinished(buildProgress)) {
+            return { label: getText('build.finishUp'), icon: PartyPopper, onPress: onFinish };
+        }
+        if (isFinished(boardProgress)) {
+            const nextBoardIndex = findUnfinishedBoardIndex(buildProgress, board.boardIndex);
+            const label = getText('build.nextBoard', { number: nextBoardIndex + 1 });
+            return { label, icon: ArrowRight, onPress: () => selectBoard(session, nextBoardIndex) };
+        }
+        return {
+            label: isolatedEntry
+                ? getText('build.completeColor', { code: isolatedEntry.color.code })
+                : getText('build.completeBoard'),
+            icon: CheckCheck,
+            isDisabled: !marking.isMarking || isFinished(isolatedEntry ?? boardProgress),
+            onPress: marking.completeSelection,
+        };
+    }
+
+    const { icon, ...action } = getAction();
+    return <Button icon={isNarrow ? undefined : icon} style={styles.button} {...action} />;
+}
+
+const styles = StyleSheet.create({
+    button: { flexGrow: 1, flexShrink: 1 },
+});
