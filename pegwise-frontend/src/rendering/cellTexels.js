@@ -8,6 +8,9 @@ import { locateAreaCells } from './appearance.js';
  */
 export const STATE_ALPHAS = { faded: 41, marked: 102, flagged: 230, normal: 255 };
 
+/** The shader reads each cell's neighbors, so a tile's texels extend this many cells past its area. */
+export const TILE_MARGIN = 1;
+
 // RGBA bytes, read as one little-endian integer.
 const ALPHA_SHIFT = 24;
 const RGB_MASK = 0xffffff;

@@ -1,27 +1,14 @@
 import { AlphaType, ColorType, FilterMode, MipmapMode, Skia, TileMode } from '@shopify/react-native-skia';
 import { expandRectangle } from '../core/math/rectangle.js';
-import { createCellTexels } from './cellTexels.js';
+import { createCellTexels, TILE_MARGIN } from './cellTexels.js';
 import { createFillPaint } from './createFillPaint.js';
+import { getDetailLevel } from './detailLevel.js';
 import { createCellShader } from './shaders/createCellShader.js';
-
-// Smaller cells are flat squares in every view.
-const MIN_SHADED_CELL_SIZE = 4;
-
-/** The shader reads each cell's neighbors, so a tile image extends this many cells past its area. */
-export const TILE_MARGIN = 1;
 
 const BYTES_PER_TEXEL = 4;
 
 // Replaces pegs that are too small to draw, so that a white bead still differs from an empty cell.
 const PEG_TINT = 'rgba(52, 46, 55, 0.07)';
-
-/** Returns a value that is equal for two cell sizes exactly when `drawCells` issues the same commands for both. */
-export function getDetailLevel({ appearance, cellSize, pixelRatio }) {
-    if (cellSize * pixelRatio < 1) {
-        return 'minified';
-    }
-    return appearance.view === 'flat' || cellSize < MIN_SHADED_CELL_SIZE ? 'flat' : cellSize;
-}
 
 function createTileShader(pattern, { area, appearance, isMinified }) {
     const { width, height } = area;

@@ -1,22 +1,14 @@
 import { Skia } from '@shopify/react-native-skia';
 import { isLightColor } from '../core/color/isLightColor.js';
-import { EMPTY_CELL } from '../core/project/cellValue.js';
-import { locateAreaCells } from './appearance.js';
-import { createStateReader, STATE_ALPHAS } from './cellTexels.js';
 import { createFillPaint } from './createFillPaint.js';
+import { forEachLabeledCell } from './forEachLabeledCell.js';
 import { measureTextWidth } from './measureTextWidth.js';
-
-const MIN_LABEL_CELL_SIZE = 16;
 
 // Text is laid out in hundredths of a cell, because glyph metrics are imprecise at font sizes under 1.
 const UNITS_PER_CELL = 100;
 const FONT_SIZE = 42;
 const MAX_LABEL_WIDTH = 84;
 const CAP_HEIGHT_RATIO = 0.7;
-
-export function shouldDrawLabels({ appearance, typeface, cellSize }) {
-    return appearance.view === 'chart' && Boolean(typeface) && cellSize >= MIN_LABEL_CELL_SIZE;
-}
 
 /** Returns the label of a palette color, centered in a cell and shrunk to fit it. */
 function createLabel({ label: text, hex }, typeface) {
@@ -33,27 +25,17 @@ function createLabel({ label: text, hex }, typeface) {
     };
 }
 
-/** Draws the label of each bead of `area` that is in the normal state, on a canvas whose unit is one cell. */
+/** Draws the labels of the beads of `area`, on a canvas whose unit is one cell. */
 export function drawLabels(canvas, pattern, { area, appearance, typeface }) {
-    const { cells, palette, widthCells } = pattern;
-    const { x, y, width, height, firstCellIndex, columnStride } = locateAreaCells(pattern, area, appearance);
-    const getStateAlpha = createStateReader(pattern, appearance);
     const labelsByCellValue = [];
 
     canvas.save();
-    canvas.translate(x, y);
     canvas.scale(1 / UNITS_PER_CELL, 1 / UNITS_PER_CELL);
-    for (let row = 0; row < height; row++) {
-        for (let column = 0; column < width; column++) {
-            const cellIndex = firstCellIndex + row * widthCells + column * columnStride;
-            const cellValue = cells[cellIndex];
-            if (cellValue !== EMPTY_CELL && (!getStateAlpha || getStateAlpha(cellIndex) === STATE_ALPHAS.normal)) {
-                labelsByCellValue[cellValue] ??= createLabel(palette[cellValue - 1], typeface);
-                const { text, font, paint, left, baseline } = labelsByCellValue[cellValue];
-                canvas.drawText(text, column * UNITS_PER_CELL + left, row * UNITS_PER_CELL + baseline, paint, font);
-            }
-        }
-    }
+    forEachLabeledCell(pattern, { area, appearance }, (cellValue, column, row) => {
+        labelsByCellValue[cellValue] ??= createLabel(pattern.palette[cellValue - 1], typeface);
+        const { text, font, paint, left, baseline } = labelsByCellValue[cellValue];
+        canvas.drawText(text, column * UNITS_PER_CELL + left, row * UNITS_PER_CELL + baseline, paint, font);
+    });
     canvas.restore();
 
     labelsByCellValue.forEach(({ font, paint }) => {

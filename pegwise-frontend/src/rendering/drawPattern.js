@@ -1,9 +1,10 @@
 import { intersectRectangles } from '../core/math/rectangle.js';
 import { createScheduler } from '../core/scheduling/createScheduler.js';
 import { getDisplayedArea, resolveAppearance } from './appearance.js';
+import { shouldDrawLabels } from './detailLevel.js';
 import { drawCells } from './drawCells.js';
 import { drawGridLines } from './drawGridLines.js';
-import { drawLabels, shouldDrawLabels } from './drawLabels.js';
+import { drawLabels } from './drawLabels.js';
 
 // The side of the block that `drawPatternInSteps` draws between yields.
 const BLOCK_PIXELS = 256;

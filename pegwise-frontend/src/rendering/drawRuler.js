@@ -1,4 +1,3 @@
-import { ClipOp } from '@shopify/react-native-skia';
 import { colors } from '../styles/tokens.js';
 import { createFillPaint } from './createFillPaint.js';
 import { measureTextWidth } from './measureTextWidth.js';
@@ -8,8 +7,8 @@ const MIN_NUMBER_GAP = 4;
 const HALF_DIGIT_HEIGHT_RATIO = 0.35;
 
 /**
- * Draws the cell numbers of one ruler, from 1, inside the strip `bounds`. `origin` is the canvas coordinate of the
- * leading edge of cell 1. Where every number would not fit, it draws 1 and the multiples of an interval that does.
+ * Draws the number, from 1, of each cell whose center lies along the strip `bounds`. `origin` is the canvas coordinate
+ * of the leading edge of cell 1. Where every number would not fit, it draws 1 and the multiples of an interval.
  */
 export function drawRuler(canvas, { bounds, isVertical, origin, cellSize, cellCount, font }) {
     'worklet';
@@ -21,13 +20,12 @@ export function drawRuler(canvas, { bounds, isVertical, origin, cellSize, cellCo
     }
     const start = (isVertical ? bounds.y : bounds.x) - origin;
     const end = start + (isVertical ? bounds.height : bounds.width);
-    const lastNumber = Math.min(cellCount, Math.ceil(end / cellSize));
+    const firstNumber = Math.round(start / cellSize) + 1;
+    const lastNumber = Math.min(cellCount, Math.round(end / cellSize));
     const baselineOffset = font.getSize() * HALF_DIGIT_HEIGHT_RATIO;
     const paint = createFillPaint(colors.textSecondary);
 
-    canvas.save();
-    canvas.clipRect(bounds, ClipOp.Intersect, false);
-    let number = Math.max(1, Math.floor(start / cellSize / interval) * interval);
+    let number = firstNumber <= 1 ? 1 : Math.ceil(firstNumber / interval) * interval;
     while (number <= lastNumber) {
         const text = String(number);
         const cellCenter = origin + (number - 0.5) * cellSize;
@@ -36,6 +34,5 @@ export function drawRuler(canvas, { bounds, isVertical, origin, cellSize, cellCo
         canvas.drawText(text, centerX - measureTextWidth(font, text) / 2, centerY + baselineOffset, paint, font);
         number += interval - (number % interval);
     }
-    canvas.restore();
     paint.dispose();
 }

@@ -46,6 +46,8 @@ const styles = StyleSheet.create({
         position: 'absolute',
         right: spacing.sm,
         bottom: spacing.sm,
+        gap: 2,
+        padding: 2,
         borderRadius: radii.pill,
         backgroundColor: colors.surface,
         boxShadow: shadows.control,

@@ -4,6 +4,7 @@ import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createPatternRecorder } from '../../rendering/canvas/createPatternRecorder.js';
 import { getRecordingRequest } from '../../rendering/canvas/getRecordingRequest.js';
+import { skiaRenderer } from '../../rendering/canvas/skiaRenderer.js';
 
 /**
  * Returns a shared value with the picture of the session's pattern, recorded on the JavaScript thread without a React
@@ -15,7 +16,7 @@ export function usePatternPicture({ session, appearance, typeface, layout, trans
     const stateRef = useRef({ recorder: null, request: null, isScheduled: false });
     const { cells, palette } = session.getProject();
     const recorder = useMemo(
-        () => createPatternRecorder({ appearance, typeface, pixelRatio: PixelRatio.get() }),
+        () => createPatternRecorder({ renderer: skiaRenderer, appearance, typeface, pixelRatio: PixelRatio.get() }),
         [appearance, typeface],
     );
 

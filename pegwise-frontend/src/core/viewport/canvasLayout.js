@@ -1,9 +1,9 @@
-export const RULER_SIZE = 22;
+export const RULER_SIZE = 24;
 export const MAX_CELL_SIZE = 64;
 
-const EDGE_MARGIN = 8;
+const EDGE_MARGIN = 12;
 // The floating toolbar and the margins on both of its sides.
-const TOOLBAR_CLEARANCE = 60;
+const TOOLBAR_CLEARANCE = 68;
 
 function createCandidateLayout(canvasSize, gridSize, isToolbarVertical) {
     const fitBounds = {

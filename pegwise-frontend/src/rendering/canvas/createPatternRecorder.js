@@ -1,8 +1,8 @@
+import { getCellPosition } from '../../core/editing/cellRuns.js';
 import { containsPoint, intersectRectangles } from '../../core/math/rectangle.js';
 import { getDisplayedArea } from '../appearance.js';
-import { drawCells, getDetailLevel, TILE_MARGIN } from '../drawCells.js';
-import { drawLabels, shouldDrawLabels } from '../drawLabels.js';
-import { recordPicture } from '../recordPicture.js';
+import { TILE_MARGIN } from '../cellTexels.js';
+import { getDetailLevel, shouldDrawLabels } from '../detailLevel.js';
 import { createTileCache } from './createTileCache.js';
 
 const CELL_TILE_SIZE = 64;
@@ -10,8 +10,8 @@ const CELL_TILE_SIZE = 64;
 /** Label tiles are smaller than cell tiles, because each label is one call into Skia. */
 export const LABEL_TILE_SIZE = 16;
 
-// Above this count, rebuilding every tile is faster than locating the tiles of each changed cell.
-const MAX_INCREMENTAL_CELL_COUNT = 4096;
+// Locating a changed cell's tiles costs as much as 50 texels, so a larger change rebuilds every tile.
+const MAX_INCREMENTAL_CELL_COUNT = 1024;
 
 /** Returns whether `pattern` gives another color to a cell than `previous` did, without a change of its value. */
 function hasReplacedColors(previous, pattern) {
@@ -31,10 +31,11 @@ function hasOverlap(a, b) {
  * Returns the recorder of a pattern that changes in place. It keeps one picture per tile, so an edit rebuilds only its
  * own tiles. Tile pictures never leave the JavaScript thread: the pattern's picture holds its own references to them.
  */
-export function createPatternRecorder({ appearance, typeface, pixelRatio }) {
+export function createPatternRecorder({ renderer, appearance, typeface, pixelRatio }) {
+    const { recordPicture, drawCells, drawLabels } = renderer;
     const bounds = getDisplayedArea(appearance.region, appearance);
-    const cellTiles = createTileCache({ bounds, tileSize: CELL_TILE_SIZE, margin: TILE_MARGIN });
-    const labelTiles = createTileCache({ bounds, tileSize: LABEL_TILE_SIZE, margin: 0 });
+    const cellTiles = createTileCache({ bounds, tileSize: CELL_TILE_SIZE, margin: TILE_MARGIN, recordPicture });
+    const labelTiles = createTileCache({ bounds, tileSize: LABEL_TILE_SIZE, margin: 0, recordPicture });
     let recordedPattern = null;
 
     function clearTiles() {
@@ -42,19 +43,14 @@ export function createPatternRecorder({ appearance, typeface, pixelRatio }) {
         labelTiles.removeTiles();
     }
 
-    function invalidateCells({ widthCells }, cellIndices) {
+    function invalidateCells(pattern, cellIndices) {
         if (cellIndices.length > MAX_INCREMENTAL_CELL_COUNT) {
             clearTiles();
             return;
         }
         for (const cellIndex of cellIndices) {
-            const storedCell = {
-                x: cellIndex % widthCells,
-                y: Math.floor(cellIndex / widthCells),
-                width: 1,
-                height: 1,
-            };
-            const cell = getDisplayedArea(storedCell, appearance);
+            const { x, y } = getCellPosition(pattern, cellIndex);
+            const cell = getDisplayedArea({ x, y, width: 1, height: 1 }, appearance);
             if (containsPoint(bounds, cell)) {
                 cellTiles.invalidateCell(cell);
                 labelTiles.invalidateCell(cell);

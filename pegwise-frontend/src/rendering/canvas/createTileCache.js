@@ -1,11 +1,10 @@
 import { alignRectangle, intersectRectangles } from '../../core/math/rectangle.js';
-import { recordPicture } from '../recordPicture.js';
 
 /**
  * Returns a cache of one picture per square tile of `bounds`. A tile's picture depends on its own cells and on those
  * within `margin` of it.
  */
-export function createTileCache({ bounds, tileSize, margin }) {
+export function createTileCache({ bounds, tileSize, margin, recordPicture }) {
     const columnCount = Math.ceil(bounds.width / tileSize);
     const getTileIndex = (x, y) => Math.floor(y / tileSize) * columnCount + Math.floor(x / tileSize);
     const tiles = new Map();

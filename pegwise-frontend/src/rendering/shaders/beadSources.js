@@ -16,8 +16,8 @@ noinline half4 drawBead(float2 center, float2 offset, half3 color) {
     float slope = clamp((radius - RING_RADIUS) / RING_HALF_WIDTH, -1, 1);
     float rim = slope * slope * slope * slope;
     float light = slope * dot(offset, LIGHT_DIRECTION) / (radius + 0.001);
-    float shade = 1 + detail * rim * (0.07 * light - 0.17);
-    float highlight = 0.3 * detail * (1 - rim) * smoothstep(0.15, 0.7, light);
+    float shade = 1 + detail * detail * rim * (0.07 * light - 0.17);
+    float highlight = 0.3 * detail * detail * (1 - rim) * smoothstep(0.15, 0.7, light);
     half4 ring = half4(mix(color * shade, half3(1), highlight), 1);
 
     float shadowDistance = abs(length(offset + LIGHT_DIRECTION * SHADOW_OFFSET) - RING_RADIUS);
@@ -29,7 +29,7 @@ noinline half4 drawBead(float2 center, float2 offset, half3 color) {
         enclosure = neighbors.x * neighbors.y * neighbors.z;
     }
     shadowOpacity = mix(shadowOpacity, 1, enclosure * mix(0.95, 0.2, detail));
-    half3 shadowColor = color * (color * 0.3 + mix(0.58, 0.36, detail));
+    half3 shadowColor = color * (color * 0.45 + mix(0.52, 0.2, detail));
     half4 shadow = half4(shadowColor, 1) * shadowOpacity;
 
     return mix(shadow, ring, getCoverage(abs(radius - RING_RADIUS) - RING_HALF_WIDTH));

@@ -2,7 +2,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import ToolButton from '../../components/ToolButton.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
-import { useLayout } from '../../hooks/useLayout.js';
 import BottomPanelFrame from './BottomPanelFrame.js';
 import ColorPalette from './ColorPalette.js';
 import { EDITOR_TOOLS, PRIMARY_TOOL_IDS } from './editorOptions.js';
@@ -10,19 +9,17 @@ import MoreToolsSheet from './MoreToolsSheet.js';
 import SelectionBar from './SelectionBar.js';
 import ToolRow from './ToolRow.js';
 
-/** The controls in portrait. A tool that was chosen in the sheet shows on the button that opens the sheet. */
+/** The controls of an upright phone. A tool that was chosen in the sheet shows on the button that opens the sheet. */
 export default function BottomPanel({ editor, actions }) {
     const { getText } = useLocalization();
-    const { isTwoPane: isWide } = useLayout();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const { toolId } = editor.options;
-    const toolIds = isWide ? Object.keys(EDITOR_TOOLS) : PRIMARY_TOOL_IDS;
-    const isSheetToolActive = !toolIds.includes(toolId);
+    const isSheetToolActive = !PRIMARY_TOOL_IDS.includes(toolId);
 
     return (
         <BottomPanelFrame>
             {toolId === 'select' ? <SelectionBar editor={editor} /> : <ColorPalette editor={editor} />}
-            <ToolRow toolIds={toolIds} options={editor.options} onSelect={editor.selectTool}>
+            <ToolRow toolIds={PRIMARY_TOOL_IDS} options={editor.options} onSelect={editor.selectTool}>
                 <ToolButton
                     icon={isSheetToolActive ? EDITOR_TOOLS[toolId].icon : Ellipsis}
                     label={getText('common.more')}

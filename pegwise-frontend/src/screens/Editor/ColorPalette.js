@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import Button from '../../components/Button.js';
 import ColorPickerSheet from '../../components/ColorPickerSheet.js';
 import IconButton from '../../components/IconButton.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
@@ -8,8 +9,6 @@ import { useElementSize } from '../../hooks/useElementSize.js';
 import { colors, sizes, spacing } from '../../styles/tokens.js';
 import ColorButton from './ColorButton.js';
 
-// Half a row shows that the grid scrolls.
-const MAX_GRID_ROW_COUNT = 3.5;
 const LEADING_SWATCH_COUNT = 2;
 
 function ColorStrip({ paletteColors, selectedIndex, renderColor }) {
@@ -35,7 +34,7 @@ function ColorStrip({ paletteColors, selectedIndex, renderColor }) {
     );
 }
 
-function ColorGrid({ paletteColors, selectedIndex, renderColor }) {
+function ColorGrid({ paletteColors, selectedIndex, maxRowCount, renderColor }) {
     const scrollViewRef = useRef(null);
     const [size, handleLayout] = useElementSize();
     const selectedRow = size ? Math.floor(selectedIndex / Math.floor(size.width / sizes.touchTarget)) : 0;
@@ -49,7 +48,7 @@ function ColorGrid({ paletteColors, selectedIndex, renderColor }) {
             ref={scrollViewRef}
             nestedScrollEnabled
             onLayout={handleLayout}
-            style={styles.grid}
+            style={{ maxHeight: maxRowCount * sizes.touchTarget }}
             contentContainerStyle={styles.gridContent}
         >
             {paletteColors.map(renderColor)}
@@ -57,11 +56,13 @@ function ColorGrid({ paletteColors, selectedIndex, renderColor }) {
     );
 }
 
-/** The colors on offer, in one line or wrapped with `isGrid`, and the button that searches the whole brand. */
-export default function ColorPalette({ editor, isGrid = false }) {
+/** The colors on offer, in up to `maxRowCount` visible rows, and the button that searches the whole brand. */
+export default function ColorPalette({ editor, maxRowCount = 1 }) {
     const { getText } = useLocalization();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const { code: selectedCode, brandId } = editor.color;
+    const isGrid = maxRowCount > 1;
+    const addButtonProps = { icon: Plus, label: getText('editor.addColor'), onPress: () => setIsPickerOpen(true) };
     const ColorList = isGrid ? ColorGrid : ColorStrip;
 
     function renderColor(color) {
@@ -81,20 +82,20 @@ export default function ColorPalette({ editor, isGrid = false }) {
     }
 
     return (
-        <View style={styles.palette}>
-            <View role="radiogroup" aria-label={getText('editor.colors')} style={styles.list}>
+        <View style={[styles.palette, !isGrid && styles.row]}>
+            <View role="radiogroup" aria-label={getText('editor.colors')} style={!isGrid && styles.fill}>
                 <ColorList
                     paletteColors={editor.colors}
                     selectedIndex={editor.colors.findIndex(({ code }) => code === selectedCode)}
+                    maxRowCount={maxRowCount}
                     renderColor={renderColor}
                 />
             </View>
-            <IconButton
-                icon={Plus}
-                label={getText('editor.addColor')}
-                onPress={() => setIsPickerOpen(true)}
-                style={styles.addButton}
-            />
+            {isGrid ? (
+                <Button {...addButtonProps} variant="neutral" isCompact />
+            ) : (
+                <IconButton {...addButtonProps} style={styles.addButton} />
+            )}
             {isPickerOpen && (
                 <ColorPickerSheet
                     title={getText('editor.addColor')}
@@ -109,9 +110,9 @@ export default function ColorPalette({ editor, isGrid = false }) {
 }
 
 const styles = StyleSheet.create({
-    palette: { flexDirection: 'row', gap: spacing.xs },
-    list: { flex: 1 },
-    grid: { maxHeight: MAX_GRID_ROW_COUNT * sizes.touchTarget },
+    palette: { rowGap: spacing.sm, columnGap: spacing.xs },
+    row: { flexDirection: 'row' },
+    fill: { flex: 1 },
     gridContent: { flexDirection: 'row', flexWrap: 'wrap' },
     addButton: { backgroundColor: colors.background },
 });

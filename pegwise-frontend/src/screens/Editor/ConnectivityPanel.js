@@ -126,10 +126,10 @@ function CheckStatus({ check, onShowCell }) {
 
 /** Replaces the editor's controls while the connectivity check is open. */
 export default function ConnectivityPanel(statusProps) {
-    const { isLandscape } = useLayout();
+    const { isTwoPane } = useLayout();
     const status = <CheckStatus {...statusProps} />;
 
-    if (!isLandscape) {
+    if (!isTwoPane) {
         return <BottomPanelFrame>{status}</BottomPanelFrame>;
     }
     return (

@@ -13,9 +13,12 @@ import { useConnectivityCheck } from './useConnectivityCheck.js';
 import { useEditor } from './useEditor.js';
 import { usePatternActions } from './usePatternActions.js';
 
+// Three tools wide, which leaves most of a portrait tablet to the canvas.
+const PORTRAIT_SIDE_WIDTH = 232;
+
 export default function EditorScreen() {
     const { getText } = useLocalization();
-    const { isLandscape } = useLayout();
+    const { isTwoPane, isLandscape } = useLayout();
     const { widthCells, heightCells, isMirrored } = useOpenProject().project;
     const canvasRef = useRef(null);
     const editor = useEditor();
@@ -26,7 +29,7 @@ export default function EditorScreen() {
         height: heightCells,
     });
 
-    const ToolPanel = isLandscape ? SidePanel : BottomPanel;
+    const ToolPanel = isTwoPane ? SidePanel : BottomPanel;
     const panel = connectivityCheck.isOpen ? (
         <ConnectivityPanel check={connectivityCheck} onShowCell={(cell) => canvasRef.current.showCell(cell)} />
     ) : (
@@ -36,7 +39,7 @@ export default function EditorScreen() {
     return (
         <ProjectScreen activeTab="Editor" subtitle={subtitle} headerActions={<HistoryButtons />}>
             <TwoPaneLayout
-                isStacked={!isLandscape}
+                sideWidth={isLandscape || connectivityCheck.isOpen ? undefined : PORTRAIT_SIDE_WIDTH}
                 primary={<EditorCanvas ref={canvasRef} editor={editor} connectivityCheck={connectivityCheck} />}
                 secondary={panel}
             />

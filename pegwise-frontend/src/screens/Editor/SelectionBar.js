@@ -25,7 +25,7 @@ export default function SelectionBar({ editor }) {
         );
     }
     return (
-        <View style={styles.bar}>
+        <View style={[styles.bar, styles.controls]}>
             <SegmentedControl
                 label={getText('editor.selection.dragMode')}
                 options={[
@@ -36,20 +36,22 @@ export default function SelectionBar({ editor }) {
                 onChange={(dragMode) => updateOptions({ shouldCopySelection: dragMode === 'copy' })}
                 style={styles.dragMode}
             />
-            {Object.entries(FLIP_ICONS).map(([direction, icon]) => (
+            <View style={styles.bar}>
+                {Object.entries(FLIP_ICONS).map(([direction, icon]) => (
+                    <IconButton
+                        key={direction}
+                        icon={icon}
+                        label={getText(`editor.selection.flip.${direction}`)}
+                        onPress={() => changeSelection(flipSelection(session, selection, direction))}
+                    />
+                ))}
                 <IconButton
-                    key={direction}
-                    icon={icon}
-                    label={getText(`editor.selection.flip.${direction}`)}
-                    onPress={() => changeSelection(flipSelection(session, selection, direction))}
+                    icon={Trash}
+                    color="error"
+                    label={getText('editor.selection.delete')}
+                    onPress={() => deleteSelection(session, selection)}
                 />
-            ))}
-            <IconButton
-                icon={Trash}
-                color="error"
-                label={getText('editor.selection.delete')}
-                onPress={() => deleteSelection(session, selection)}
-            />
+            </View>
         </View>
     );
 }
@@ -58,5 +60,6 @@ const styles = StyleSheet.create({
     bar: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
     hint: { justifyContent: 'center', gap: spacing.sm },
     hintText: { flexShrink: 1 },
-    dragMode: { flex: 1, marginRight: spacing.xs },
+    controls: { flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
+    dragMode: { flexGrow: 1 },
 });

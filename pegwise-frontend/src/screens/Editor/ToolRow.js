@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import ToolButton from '../../components/ToolButton.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { spacing } from '../../styles/tokens.js';
 import { EDITOR_TOOLS } from './editorOptions.js';
 
-/** The buttons of `toolIds`, then `children`. The selected tool also shows a brush size above 1. */
-export default function ToolRow({ toolIds, options, onSelect, children }) {
+/** The buttons of `toolIds`, then `children`, wrapped after `columnCount`. A brush size above 1 is labeled. */
+export default function ToolRow({ toolIds, columnCount, options, onSelect, children }) {
     const { getText } = useLocalization();
+    const buttonStyle = columnCount && { flexGrow: 0, flexBasis: `${Math.floor(100 / columnCount)}%` };
 
     return (
         <View style={styles.row}>
@@ -21,6 +23,7 @@ export default function ToolRow({ toolIds, options, onSelect, children }) {
                         label={label}
                         isSelected={isSelected}
                         onPress={() => onSelect(toolId)}
+                        style={buttonStyle}
                     />
                 );
             })}
@@ -30,5 +33,5 @@ export default function ToolRow({ toolIds, options, onSelect, children }) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row' },
+    row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
 });

@@ -70,9 +70,9 @@ export async function findBridges({ widthCells, heightCells, cells }, { pieces, 
 
     function visitCell(cellIndex) {
         const x = cellIndex % widthCells;
+        visitNeighbor(cellIndex, cellIndex - widthCells);
         visitNeighbor(cellIndex, x > 0 ? cellIndex - 1 : cellIndex);
         visitNeighbor(cellIndex, x < widthCells - 1 ? cellIndex + 1 : cellIndex);
-        visitNeighbor(cellIndex, cellIndex - widthCells);
         visitNeighbor(cellIndex, cellIndex + widthCells);
     }
 
