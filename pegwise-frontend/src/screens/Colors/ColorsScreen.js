@@ -46,7 +46,12 @@ export default function ColorsScreen() {
                 }
             >
                 <MaterialList materials={materials} onSelectCode={setSelectedCode}>
-                    <PaletteCard onChangeBrand={changeBrand} onChangeKit={changeKit} onSimplify={applyPattern} />
+                    <PaletteCard
+                        hasBeads={materials.length > 0}
+                        onChangeBrand={changeBrand}
+                        onChangeKit={changeKit}
+                        onSimplify={applyPattern}
+                    />
                     <ShortageNotice materials={materials} />
                     {materials.length > 0 && (
                         <StockCard

@@ -1,16 +1,23 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BrandPicker from '../../components/BrandPicker.js';
+import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import KitPicker from '../../components/KitPicker.js';
 import PatternPreview from '../../components/PatternPreview.js';
+import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { spacing } from '../../styles/tokens.js';
+import SimplifySheet from './Simplify/SimplifySheet.js';
 
 /** The brand, the kit and Simplify, beside the pattern unless it has its own pane. */
-export default function PaletteCard({ onChangeBrand, onChangeKit }) {
+export default function PaletteCard({ hasBeads, onChangeBrand, onChangeKit, onSimplify }) {
+    const { getText } = useLocalization();
     const { isTwoPane } = useLayout();
     const { project } = useOpenProject();
+    const [isSimplifying, setIsSimplifying] = useState(false);
 
     return (
         <Card style={styles.card}>
@@ -18,7 +25,16 @@ export default function PaletteCard({ onChangeBrand, onChangeKit }) {
             <View style={styles.controls}>
                 <BrandPicker brandId={project.brandId} onChange={onChangeBrand} />
                 <KitPicker brandId={project.brandId} kitId={project.kitId} onChange={onChangeKit} />
+                <Button
+                    label={getText('colors.simplify')}
+                    icon={SlidersHorizontal}
+                    variant="accent"
+                    isCompact
+                    isDisabled={!hasBeads}
+                    onPress={() => setIsSimplifying(true)}
+                />
             </View>
+            {isSimplifying && <SimplifySheet onApply={onSimplify} onClose={() => setIsSimplifying(false)} />}
         </Card>
     );
 }
