@@ -5,7 +5,8 @@ const CARTOON_ERROR_NAME = 'CartoonError';
  * - `'network'`: a request got no response
  * - `'busy'`: the server answered 429 or 503
  * - `'server'`: the server answered with another error status or an invalid body
- * - `'generation'`: the job ended without a result
+ * - `'subjectNotFound'`: the job found no subject to cut out
+ * - `'generation'`: the job ended without a result for another reason
  * - `'timeout'`: the job did not end in time
  * - `'storage'`: the device could not read the image, or store the hold or the result
  */

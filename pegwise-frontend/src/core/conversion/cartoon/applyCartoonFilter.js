@@ -1,0 +1,44 @@
+import { createScheduler } from '../../scheduling/createScheduler.js';
+import { computeDarkness } from './computeDarkness.js';
+import { findFlatColors } from './findFlatColors.js';
+import { paintCartoon } from './paintCartoon.js';
+import { smoothColors } from './smoothColors.js';
+
+/** The longer side, in pixels, of the image that the filter's settings are made for. */
+export const CARTOON_ANALYSIS_SIZE = 256;
+
+// Below this strength the cartoon is translucent, so the slider leaves the original gradually.
+const OPAQUE_STRENGTH = 0.3;
+
+function getSettings(strength) {
+    const interpolate = (weakValue, strongValue) => weakValue + strength * (strongValue - weakValue);
+    return {
+        radius: interpolate(1, 6),
+        edgeDistance: interpolate(30, 85),
+        colorCount: Math.round(interpolate(28, 11)),
+        saturation: interpolate(1.05, 1.5),
+        exposure: interpolate(1.1, 1.45),
+        minDarkness: interpolate(0.09, 0.03),
+        opacity: Math.min(strength / OPAQUE_STRENGTH, 1),
+    };
+}
+
+/**
+ * Returns `image` as flat colors with outlines. `strength` is from 0, which returns `image` itself, to 1.
+ * Shapes and colors come from `analysisImage`, a copy of at most `CARTOON_ANALYSIS_SIZE` pixels, so a preview of that
+ * copy and the result at full size look alike.
+ */
+export async function applyCartoonFilter(image, { strength, analysisImage = image, signal, onProgress }) {
+    if (!(strength >= 0 && strength <= 1)) {
+        throw new RangeError(`strength must be from 0 to 1, received ${strength}`);
+    }
+    if (strength === 0) {
+        return image;
+    }
+    const scheduler = createScheduler({ signal, onProgress });
+    const settings = getSettings(strength);
+    const channels = await smoothColors(analysisImage, settings, scheduler.createStage(0, 0.25));
+    const darkness = await computeDarkness(channels, scheduler.createStage(0.25, 0.35));
+    const flatColors = await findFlatColors(channels, settings.colorCount, scheduler.createStage(0.35, 0.45));
+    return paintCartoon(image, { channels, darkness, flatColors }, settings, scheduler.createStage(0.45, 1));
+}
