@@ -11,6 +11,9 @@ const UNWRAPPED_WIDTH = 100_000;
 const ANCHOR_FRACTIONS = { start: 0, end: 1 };
 const LABELS_PER_STEP = 500;
 
+// In a small preview, smaller labels would only wash out the colors.
+const MIN_LABEL_PIXELS = 3;
+
 function drawPath(canvas, { pathData, fill, stroke, strokeWidth, isRound, opacity }) {
     const path = Skia.Path.MakeFromSVGString(pathData);
 
@@ -81,7 +84,9 @@ function flattenShapes(shapes, transform) {
             });
         }
         if (shape.type === 'labels') {
-            return Array.from({ length: Math.ceil(shape.points.length / LABELS_PER_STEP) }, (_, batchIndex) => {
+            const isVisible = shape.fontSize * transform.scale >= MIN_LABEL_PIXELS;
+            const batchCount = isVisible ? Math.ceil(shape.points.length / LABELS_PER_STEP) : 0;
+            return Array.from({ length: batchCount }, (_, batchIndex) => {
                 const points = shape.points.slice(batchIndex * LABELS_PER_STEP, (batchIndex + 1) * LABELS_PER_STEP);
                 return { shape: { ...shape, points }, transform };
             });

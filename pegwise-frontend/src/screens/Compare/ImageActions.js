@@ -12,8 +12,9 @@ import { useMenu } from '../../hooks/useMenu.js';
 import { usePhotoLibrary } from '../../hooks/usePhotoLibrary.js';
 import { encodeExportImage } from '../../rendering/export/encodeExportImage.js';
 import { spacing } from '../../styles/tokens.js';
+import CreateImageButtons from './CreateImageButtons.js';
 
-/** Saves the file at `imageUri` to the photo library, or the bead picture of `project` when that is `null`. */
+/** Saves the file at `imageUri` to the photo library, or the bead picture of `project` without one. */
 function SaveButton({ project, imageUri, ...buttonProps }) {
     const { getText } = useLocalization();
     const { saveImageFile, savePng } = usePhotoLibrary();
@@ -70,16 +71,26 @@ function ChangePhotoButton({ finishedPhoto, ...buttonProps }) {
     );
 }
 
-export default function ImageActions({ project, imageKind, imageUri, hasImage, finishedPhoto }) {
+export default function ImageActions({ project, imageKind, imageUri, missingKind, finishedPhoto }) {
     const { isCompactHeight, isNarrow } = useLayout();
     const buttonProps = { isCompact: isCompactHeight || isNarrow, style: styles.button };
 
+    if (missingKind) {
+        return (
+            <View style={styles.row}>
+                <CreateImageButtons
+                    {...buttonProps}
+                    missingKind={missingKind}
+                    projectId={project.id}
+                    finishedPhoto={finishedPhoto}
+                />
+            </View>
+        );
+    }
     return (
         <View style={styles.row}>
-            {imageKind === 'finished' && hasImage && (
-                <ChangePhotoButton {...buttonProps} finishedPhoto={finishedPhoto} />
-            )}
-            <SaveButton {...buttonProps} project={project} imageUri={imageUri} isDisabled={!hasImage} />
+            {imageKind === 'finished' && <ChangePhotoButton {...buttonProps} finishedPhoto={finishedPhoto} />}
+            <SaveButton {...buttonProps} project={project} imageUri={imageUri} />
         </View>
     );
 }

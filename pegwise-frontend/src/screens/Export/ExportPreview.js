@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { colors, radii } from '../../styles/tokens.js';
+import { colors, radii, spacing } from '../../styles/tokens.js';
 import { resetToRoute } from '../../utilities/resetToRoute.js';
 import PagePreview from './PagePreview.js';
 import ProjectFilePreview from './ProjectFilePreview.js';
@@ -25,10 +25,10 @@ function BlockerState({ blocker, projectId, onSelectAllBoards }) {
 
 /** Shows what the export will contain, or the `blocker` that prevents it. */
 export default function ExportPreview({ project, format, plan, blocker, onSelectAllBoards }) {
-    const { isTwoPane } = useLayout();
+    const { isTwoPane, isNarrow } = useLayout();
 
     return (
-        <View style={isTwoPane ? styles.pane : styles.inlineFrame}>
+        <View style={isTwoPane ? styles.pane : [styles.inlineFrame, isNarrow && styles.shortFrame]}>
             {blocker && <BlockerState blocker={blocker} projectId={project.id} onSelectAllBoards={onSelectAllBoards} />}
             {plan && <PagePreview format={format} plan={plan} />}
             {format === 'projectFile' && <ProjectFilePreview project={project} />}
@@ -37,11 +37,13 @@ export default function ExportPreview({ project, format, plan, blocker, onSelect
 }
 
 const styles = StyleSheet.create({
-    pane: { flex: 1 },
+    // Pages scroll to the edges of the pane, through its padding.
+    pane: { flex: 1, margin: -spacing.lg, marginBottom: -spacing.sm },
     inlineFrame: {
         height: 256,
         overflow: 'hidden',
         borderRadius: radii.card,
         backgroundColor: colors.canvasBackground,
     },
+    shortFrame: { height: 212 },
 });

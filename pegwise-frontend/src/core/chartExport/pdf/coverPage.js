@@ -17,7 +17,7 @@ const FACT_HEIGHT = 11;
 const BOARD_MAP_BOX = { x: 0, y: 50, width: SIDEBAR_WIDTH, height: 62 };
 const MATERIALS_Y = 136;
 
-const MAX_BEAD_PICTURE_CELLS = 64;
+const MAX_BEAD_PICTURE_CELLS = 48;
 const MAX_FLAT_PICTURE_CELLS = 200;
 const MAX_BOARD_MAP_CELLS = 64;
 const MM_PER_CM = 10;

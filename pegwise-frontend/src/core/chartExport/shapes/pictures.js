@@ -5,7 +5,7 @@ import { createDots, createGroup, createPath, INK_COLORS } from './primitives.js
 // Beads are laid out at this size, so that their centers are integers.
 const BEAD_UNITS = 2;
 const BEAD_DIAMETERS = { outline: 2.04, ring: 1.9, hole: 0.62 };
-const HOLE_OPACITY = 0.7;
+const HOLE_OPACITY = 0.55;
 
 // In cells. Each color overlaps its neighbors, because antialiasing would leave light seams between exact edges.
 const SEAM_OVERLAP = 0.12;
