@@ -17,6 +17,7 @@ import AdjustImageScreen from './src/screens/AdjustImage/AdjustImageScreen.js';
 import BuildScreen from './src/screens/Build/BuildScreen.js';
 import BuildBoardScreen from './src/screens/BuildBoard/BuildBoardScreen.js';
 import CameraScreen from './src/screens/Camera/CameraScreen.js';
+import CartoonScreen from './src/screens/Cartoon/CartoonScreen.js';
 import ColorsScreen from './src/screens/Colors/ColorsScreen.js';
 import CompareScreen from './src/screens/Compare/CompareScreen.js';
 import EditorScreen from './src/screens/Editor/EditorScreen.js';
@@ -66,6 +67,7 @@ function RootStack() {
                 <Stack.Screen name="Compare" component={CompareScreen} />
                 <Stack.Screen name="AdjustImage" component={AdjustImageScreen} />
                 <Stack.Screen name="GridSetup" component={GridSetupScreen} />
+                <Stack.Screen name="Cartoon" component={CartoonScreen} />
             </Stack.Group>
         </Stack.Navigator>
     );

@@ -8,8 +8,8 @@ import { mapColors } from '../raster/raster.js';
 
 const REGIONS = { colorCount: 11, mergeCost: 6000, grade: { exposure: 1.55, saturation: 2.9 } };
 const ROUNDING_SIGMA = 1;
-const FEATURE_LINES = { sigma: 1.2, minContrast: 0.009 };
-const CONTOUR_WIDTH = 3;
+const FEATURE_LINES = { sigma: 1.5, minContrast: 0.017 };
+const CONTOUR_WIDTH = 3.4;
 const INK_COLOR = [6, 1, -4];
 const MAX_INK_FILL_LIGHTNESS = 15;
 // One period of the screen for each bead of a 58-bead pattern, where the dots average out without moire.
@@ -37,6 +37,6 @@ export function renderComic(scene) {
     const regions = findFlatRegions(scene, REGIONS);
     const palette = regions.palette.map((color) => (color[0] < MAX_INK_FILL_LIGHTNESS ? INK_COLOR : color));
     const fills = paintRegions({ palette, labels: regions.labels }, scene.outputSize, ROUNDING_SIGMA);
-    const lines = [findContourLines(scene, fills, CONTOUR_WIDTH), findFeatureLines(scene, FEATURE_LINES)];
+    const lines = [findContourLines(scene, CONTOUR_WIDTH), findFeatureLines(scene, FEATURE_LINES)];
     return finishArtwork(scene, drawHalftone(fills), lines, () => INK_COLOR);
 }

@@ -8,7 +8,7 @@ const REGIONS = { colorCount: 8, mergeCost: 60_000, grade: { exposure: 1.35, sat
 const ROUNDING_SIGMA = 2.8;
 const FEATURE_LINES = { sigma: 1.3, minContrast: 0.023 };
 const TARGET_LIGHTNESS_RANGE = { min: 14, max: 95 };
-const MAX_LIGHTNESS_SHIFT = 16;
+const MAX_LIGHTNESS_SHIFT = 10;
 
 /** Moves the darkest and the lightest color apart, because averaging over large regions loses contrast. */
 function spreadLightness(palette) {

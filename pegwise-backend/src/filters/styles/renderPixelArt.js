@@ -25,7 +25,7 @@ function getInkColor([lightness, a, b]) {
 
 /** Returns the field, of the size of the sprite's `opacity`, that is 1 on its outline pixels. */
 function findOutlinePixels(scene, opacity) {
-    const coverages = [findFeatureLines(scene, FEATURE_LINES), findContourLines(scene, scene.image, CONTOUR_WIDTH)]
+    const coverages = [findFeatureLines(scene, FEATURE_LINES), findContourLines(scene, CONTOUR_WIDTH)]
         .map((lines) => mapValues(lines, (value) => Number(value > 1)))
         .map((mask) => resizeRaster(mask, opacity).data);
     const isOnSilhouette = (index) => getNeighborIndices(opacity, index).some((other) => opacity.data[other] === 0);

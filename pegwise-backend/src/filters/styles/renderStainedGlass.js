@@ -10,9 +10,9 @@ import { blurRaster, mapColors, mapValues, resizeRaster } from '../raster/raster
 
 const REGIONS = { colorCount: 14, mergeCost: 16_000, grade: { exposure: 1.55, saturation: 2.6, blackLevel: 8 } };
 const ROUNDING_SIGMA = 2;
-const PANES = { spacing: 52, compactness: 38 };
+const PANES = { spacing: 60, compactness: 38 };
 // Panes above this mean importance join into one painted pane, so that no lead crosses a face.
-const MIN_PAINTED_IMPORTANCE = 0.36;
+const MIN_PAINTED_IMPORTANCE = 0.3;
 const PAINTED_PANE_LABEL = -1;
 // A color within this distance of its pane's mean color is replaced by it.
 const MAX_PANE_COLOR_DISTANCE = 20;
@@ -44,7 +44,7 @@ export function renderStainedGlass(scene) {
     });
     const lines = [
         widenLines(borders, LEAD_WIDTH * scene.outlineWeight),
-        findContourLines(scene, painting, LEAD_WIDTH),
+        findContourLines(scene, LEAD_WIDTH),
         findFeatureLines(scene, FEATURE_LINES),
     ];
     return finishArtwork(scene, resizeRaster(glass, scene.outputSize), lines, () => LEAD_COLOR);

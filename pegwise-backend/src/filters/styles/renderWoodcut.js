@@ -7,8 +7,8 @@ import { mixColors } from '../raster/color.js';
 import { getQuantiles, getSmoothStep } from '../raster/math.js';
 import { blurRaster, createImage, getLightnessField, resizeRaster } from '../raster/raster.js';
 
-const STROKES = { contrastGain: 2, spatialSigma: 8, colorSigma: 18, iterationCount: 2, strokeSigma: 4 };
-const FEATURE_LINES = { sigma: 1.1, minContrast: 0.012 };
+const STROKES = { contrastGain: 1.7, spatialSigma: 8, colorSigma: 18, iterationCount: 2, strokeSigma: 4 };
+const FEATURE_LINES = { sigma: 1.1, minContrast: 0.017 };
 const CONTOUR_WIDTH = 2.6;
 const INK_COLOR = [13, 4, -12];
 // Each lighter tone starts between a fixed `lightness` and the lightness at its `quantile` of the subject.
@@ -47,6 +47,6 @@ export function renderWoodcut(scene) {
             INK_COLOR,
         );
     });
-    const lines = [findContourLines(scene, image, CONTOUR_WIDTH), findFeatureLines(scene, FEATURE_LINES)];
+    const lines = [findContourLines(scene, CONTOUR_WIDTH), findFeatureLines(scene, FEATURE_LINES)];
     return finishArtwork(scene, print, lines, () => INK_COLOR);
 }

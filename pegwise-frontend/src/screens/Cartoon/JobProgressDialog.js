@@ -1,0 +1,36 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Dialog from '../../components/Dialog.js';
+import ProgressBar from '../../components/ProgressBar.js';
+import Text from '../../components/Text.js';
+import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { colors, spacing } from '../../styles/tokens.js';
+
+// The progress at the start of each stage. Only the upload reports a fraction of its own.
+const STAGE_PROGRESS = { uploading: 0, pending: 0.3, generating: 0.5, downloading: 0.8, saving: 0.9 };
+
+export default function JobProgressDialog({ stage, fraction, onCancel }) {
+    const { getText } = useLocalization();
+    const stageText = getText(`cartoon.job.stages.${stage}`);
+
+    return (
+        <Dialog
+            title={getText('cartoon.job.title')}
+            message={getText('cartoon.job.message')}
+            actions={[{ label: getText('common.cancel'), variant: 'neutral', onPress: onCancel }]}
+            onClose={onCancel}
+        >
+            <View aria-live="polite" style={styles.status}>
+                <ActivityIndicator color={colors.success} />
+                <Text variant="label" isBold style={styles.stage}>
+                    {stageText}
+                </Text>
+            </View>
+            <ProgressBar progress={STAGE_PROGRESS[stage] + fraction * STAGE_PROGRESS.pending} label={stageText} />
+        </Dialog>
+    );
+}
+
+const styles = StyleSheet.create({
+    status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    stage: { flex: 1 },
+});
