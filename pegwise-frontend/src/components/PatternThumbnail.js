@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { createTaskQueue } from '../core/scheduling/createTaskQueue.js';
 import { usePatternAppearance } from '../hooks/usePatternAppearance.js';
-import { createPatternThumbnailUri } from '../rendering/encodePatternThumbnail.js';
+import { createPatternThumbnailUri } from '../rendering/createPatternThumbnailUri.js';
 import PatternFrame from './PatternFrame.js';
 
 // Thumbnails are drawn and encoded on the JavaScript thread, so their longer side is limited.

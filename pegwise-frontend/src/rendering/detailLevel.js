@@ -1,5 +1,5 @@
-// Smaller cells are flat squares in every view.
-const MIN_SHADED_CELL_SIZE = 4;
+// Smaller cells are flat squares.
+const MIN_SHADED_CELL_SIZES = { beads: 3, chart: 4, ironed: 4, flat: Infinity };
 const MIN_LABEL_CELL_SIZE = 16;
 
 /** Returns `'minified'`, `'flat'`, or the cell size that the shader draws for. Cells of equal level look the same. */
@@ -7,7 +7,7 @@ export function getDetailLevel({ appearance, cellSize, pixelRatio }) {
     if (cellSize * pixelRatio < 1) {
         return 'minified';
     }
-    return appearance.view === 'flat' || cellSize < MIN_SHADED_CELL_SIZE ? 'flat' : cellSize;
+    return cellSize < MIN_SHADED_CELL_SIZES[appearance.view] ? 'flat' : cellSize;
 }
 
 export function shouldDrawLabels({ appearance, typeface, cellSize }) {

@@ -4,7 +4,17 @@ import { measureTextWidth } from './measureTextWidth.js';
 
 const NUMBER_INTERVALS = [1, 5, 10, 20, 50, 100, 200, 500];
 const MIN_NUMBER_GAP = 4;
-const HALF_DIGIT_HEIGHT_RATIO = 0.35;
+const DIGIT_HEIGHT_RATIO = 0.7;
+
+function findNumberInterval({ isVertical, cellSize, cellCount, font }) {
+    'worklet';
+    if (isVertical && cellSize >= font.getSize() * DIGIT_HEIGHT_RATIO + MIN_NUMBER_GAP) {
+        return 1;
+    }
+    const minSpacing = measureTextWidth(font, '0') * String(cellCount).length + MIN_NUMBER_GAP;
+    // The smallest spacing is the one from 1 to the first multiple.
+    return NUMBER_INTERVALS.find((interval) => Math.max(1, interval - 1) * cellSize >= minSpacing);
+}
 
 /**
  * Draws the number, from 1, of each cell whose center lies along the strip `bounds`. `origin` is the canvas coordinate
@@ -12,9 +22,7 @@ const HALF_DIGIT_HEIGHT_RATIO = 0.35;
  */
 export function drawRuler(canvas, { bounds, isVertical, origin, cellSize, cellCount, font }) {
     'worklet';
-    const numberSpacing = measureTextWidth(font, '0') * String(cellCount).length + MIN_NUMBER_GAP;
-    const minSpacing = Math.max(numberSpacing, font.getSize());
-    const interval = NUMBER_INTERVALS.find((candidate) => Math.max(1, candidate - 1) * cellSize >= minSpacing);
+    const interval = findNumberInterval({ isVertical, cellSize, cellCount, font });
     if (!interval) {
         return;
     }
@@ -22,7 +30,7 @@ export function drawRuler(canvas, { bounds, isVertical, origin, cellSize, cellCo
     const end = start + (isVertical ? bounds.height : bounds.width);
     const firstNumber = Math.round(start / cellSize) + 1;
     const lastNumber = Math.min(cellCount, Math.round(end / cellSize));
-    const baselineOffset = font.getSize() * HALF_DIGIT_HEIGHT_RATIO;
+    const baselineOffset = (font.getSize() * DIGIT_HEIGHT_RATIO) / 2;
     const paint = createFillPaint(colors.textSecondary);
 
     let number = firstNumber <= 1 ? 1 : Math.ceil(firstNumber / interval) * interval;

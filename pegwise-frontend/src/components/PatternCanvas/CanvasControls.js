@@ -1,5 +1,5 @@
-import Scan from 'lucide-react-native/icons/scan';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
@@ -31,7 +31,7 @@ export default function CanvasControls({ commands, children, ...minimapProps }) 
             <View role="toolbar" style={[styles.toolbar, !layout.isToolbarVertical && styles.row]}>
                 {children}
                 <IconButton
-                    icon={isZoomedIn ? Scan : ZoomIn}
+                    icon={isZoomedIn ? ZoomOut : ZoomIn}
                     label={getText(isZoomedIn ? 'canvas.fit' : 'canvas.zoomIn')}
                     isDisabled={layout.fitCellSize === MAX_CELL_SIZE}
                     onPress={isZoomedIn ? commands.fitGrid : commands.zoomToCenter}

@@ -14,12 +14,19 @@ const RULER_FONT_SIZE = 10;
 // An isolated color above this Lab lightness looks like the faded ones on a white board, so it gets a gray board.
 const MAX_LIGHTNESS_ON_WHITE = 86;
 
+function createRulerFont(typeface) {
+    const font = Skia.Font(typeface, RULER_FONT_SIZE);
+    // Hinted advances space small digits unevenly.
+    font.setLinearMetrics(true);
+    return font;
+}
+
 /** Returns what `drawCanvasFrame` draws around the pattern. A worklet captures it, so it holds no cell data. */
 function useDecoration({ pattern, appearance, typeface, symmetry, highlightedRow }) {
     const { boardW, boardH, palette } = pattern;
     const { hasGrid, hasBoardLines, isMirrored, isolatedCellValue } = appearance;
     const isolatedLightness = isolatedCellValue ? palette[isolatedCellValue - 1].lab[0] : 0;
-    const rulerFont = useMemo(() => typeface && Skia.Font(typeface, RULER_FONT_SIZE), [typeface]);
+    const rulerFont = useMemo(() => typeface && createRulerFont(typeface), [typeface]);
 
     return useMemo(
         () => ({

@@ -33,7 +33,7 @@ export function createTileCache({ bounds, tileSize, margin, recordPicture }) {
 
         /** Draws the tiles that overlap `area`. A missing one is recorded with `drawTile(canvas, tileArea)`. */
         drawTiles(canvas, { area, detailLevel, drawTile }) {
-            const { x: left, y: top, width, height } = alignRectangle(area, tileSize);
+            const { x: left, y: top, width, height } = alignRectangle(intersectRectangles(area, bounds), tileSize);
             for (let y = top; y < top + height; y += tileSize) {
                 for (let x = left; x < left + width; x += tileSize) {
                     const tileIndex = getTileIndex(x, y);

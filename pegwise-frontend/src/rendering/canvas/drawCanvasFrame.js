@@ -29,8 +29,10 @@ function drawHaloLines(canvas, lines, color) {
     lines.forEach((line) => fillRectangle(canvas, expandRectangle(line, OUTLINE_WIDTH / 2), color));
 }
 
-function drawOutline(canvas, { x, y, width, height }) {
+/** Draws the line outside `rectangle`, so that it hides nothing of small cells. */
+function drawOutline(canvas, rectangle) {
     'worklet';
+    const { x, y, width, height } = expandRectangle(rectangle, OUTLINE_WIDTH / 2);
     const edges = [
         { x, y, width, height: 0 },
         { x, y: y + height, width, height: 0 },

@@ -6,7 +6,7 @@ import { createCellShaderSource } from './createCellShaderSource.js';
 // Edges are softer on small beads, where a sharp edge would beat against the pixel grid.
 const EDGE_PIXELS = { smallBead: 1.25, largeBead: 0.8 };
 const DETAIL_RANGE_PIXELS = { min: 4, max: 28 };
-const PEG_OPACITY = 0.75;
+const PEG_OPACITY = 0.22;
 
 const effectsByView = new Map();
 

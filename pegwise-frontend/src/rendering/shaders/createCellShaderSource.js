@@ -21,7 +21,7 @@ uniform float edgeWidth;
 uniform float detail;
 uniform float pegOpacity;
 
-const half4 PEG_COLOR = ${formatColor(colors.borderStrong)};
+const half4 PEG_COLOR = ${formatColor(colors.textPrimary)};
 const half4 MARK_COLOR = ${formatColor(colors.success)};
 const half4 FLAG_COLOR = ${formatColor(colors.error)};
 const float PEG_RADIUS = 0.115;
