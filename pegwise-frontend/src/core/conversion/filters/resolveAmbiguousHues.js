@@ -6,7 +6,7 @@ import { mapColorGrid } from '../sampling/colorGrid.js';
 import { computeLocalMeans } from './computeLocalMeans.js';
 
 // A cell's surround is the mean hue of the orange to green cells near it. Hues are Lab angles in degrees.
-const SURROUND_RADIUS_FRACTION = 0.12;
+const SURROUND_RADIUS_FRACTION = 0.2;
 const SURROUND_HUE_RANGE = { min: 45, max: 150 };
 const MIN_SURROUND_CHROMA = 7;
 
@@ -16,13 +16,16 @@ const getOliveHueWeight = createRamp(104, 97);
 const getDullWeight = createRamp(55, 42);
 const getDarkWeight = createRamp(88, 72);
 
-const getHueContrastWeight = createRamp(12, 17);
-const getOrangeSurroundWeight = createRamp(76, 70);
+// Olive turns green when it is vivid and its hue exceeds an orange surround's, and brown in any other warm surround.
+const getHueContrastWeight = createRamp(7, 11);
+const getVividWeight = createRamp(20, 25);
+const getOrangeSurroundWeight = createRamp(77, 72);
 const getWarmSurroundWeight = createRamp(116, 106);
 const BROWN_SHIFT_FRACTION = 0.8;
 const GREEN_SHIFT_DEGREES = 10;
 
-const getGrayWeight = createRamp(10, 5);
+// These three take a chroma.
+const getGrayWeight = createRamp(7, 4.5);
 const getTintWeight = createRamp(7, 12);
 const getPaleWeight = createRamp(28, 16);
 const GRAY_CHROMA_REDUCTION = 0.45;
@@ -42,7 +45,8 @@ function getOliveHueShift({ lightness, chroma, hue }, surroundHue) {
         return 0;
     }
     const oliveWeight = getOliveHueWeight(hue) * getDullWeight(chroma) * getDarkWeight(lightness);
-    const greenWeight = getHueContrastWeight(hue - surroundHue) * getOrangeSurroundWeight(surroundHue);
+    const greenWeight =
+        getHueContrastWeight(hue - surroundHue) * getOrangeSurroundWeight(surroundHue) * getVividWeight(chroma);
     const brownWeight = (1 - greenWeight) * getWarmSurroundWeight(surroundHue);
     return oliveWeight * (greenWeight * GREEN_SHIFT_DEGREES + brownWeight * BROWN_SHIFT_FRACTION * (BROWN_HUE - hue));
 }

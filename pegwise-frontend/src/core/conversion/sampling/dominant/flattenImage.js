@@ -10,6 +10,7 @@ import { snapToFlatColors } from './snapToFlatColors.js';
 // A color of fewer pixels is a remnant of antialiasing.
 const MIN_FLAT_PIXEL_COUNT = 4;
 const PHOTO_SAMPLES_PER_SIDE = 3;
+const SMALL_IMAGE_PIXEL_COUNT = 120_000;
 
 const getCachedResult = createStageCache();
 
@@ -30,7 +31,10 @@ export async function flattenImage(image, { widthCells, heightCells }, scheduler
         widthCells: widthCells * PHOTO_SAMPLES_PER_SIDE,
         heightCells: heightCells * PHOTO_SAMPLES_PER_SIDE,
     };
-    if (image.width <= reducedSize.widthCells || hasFlatAreas(pixelGrid) || !hasNoise(pixelGrid)) {
+    const isLarge =
+        image.width * image.height >
+        Math.max(SMALL_IMAGE_PIXEL_COUNT, reducedSize.widthCells * reducedSize.heightCells);
+    if (!isLarge || hasFlatAreas(pixelGrid) || !hasNoise(pixelGrid)) {
         return getCachedResult(image, [], () => flattenPixels(pixelGrid, scheduler.createStage(0.2, 1)));
     }
     // A photo has no thin outlines or exact colors to lose, and is several times faster to flatten when reduced.

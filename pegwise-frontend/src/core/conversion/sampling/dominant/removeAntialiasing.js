@@ -1,6 +1,8 @@
 import { computeColorGrid, getRgbDistance } from '../colorGrid.js';
 
 const MAX_BLEND_WIDTH = 3;
+// The distances from an exact blend to its two colors add up to the distance between those. Noise adds a little.
+const MAX_DISTANCE_RATIO = 1.2;
 
 /** Returns the step to the more similar neighbor when a pixel is a blend of its two neighbors on an axis, or else 0. */
 function getBlendStep(colors, index, stride) {
@@ -13,7 +15,8 @@ function getBlendStep(colors, index, stride) {
     const previousDistance = getRgbDistance(color, previousColor);
     const nextDistance = getRgbDistance(color, nextColor);
     const outerDistance = getRgbDistance(previousColor, nextColor);
-    if (outerDistance <= previousDistance || outerDistance <= nextDistance) {
+    const isBetween = outerDistance > previousDistance && outerDistance > nextDistance;
+    if (!isBetween || previousDistance + nextDistance > MAX_DISTANCE_RATIO * outerDistance) {
         return 0;
     }
     return previousDistance <= nextDistance ? -1 : 1;

@@ -27,7 +27,7 @@ function getDominantColor({ widthCells, heightCells, colors }, columnSpan, rowSp
             areas[colorIndex] += rowOverlap * columnOverlaps[column];
         }
     }
-    // In the units of getCellSpans, the area of a cell is the number of pixels in the image.
+    // In the units of getCellSpans, the area of a cell is the number of pixels in the grid.
     const transparentArea = areas.shift();
     return transparentArea > (widthCells * heightCells) / 2
         ? NO_COLOR
@@ -40,8 +40,8 @@ export async function sampleDominantColors(image, gridSize, scheduler) {
         return readPixelGrid(image, scheduler);
     }
     const { flatGrid, isNoisy } = await flattenImage(image, gridSize, scheduler.createStage(0, 0.7));
-    const columnSpans = getCellSpans(image.width, gridSize.widthCells);
-    const rowSpans = getCellSpans(image.height, gridSize.heightCells);
+    const columnSpans = getCellSpans(flatGrid.widthCells, gridSize.widthCells);
+    const rowSpans = getCellSpans(flatGrid.heightCells, gridSize.heightCells);
     const getCellColor = (x, y) => getDominantColor(flatGrid, columnSpans[x], rowSpans[y]);
     const colorGrid = await computeColorGrid(gridSize, getCellColor, scheduler.createStage(0.7, 0.85));
     await restoreOutlines(colorGrid, flatGrid, scheduler.createStage(0.85, 0.95));

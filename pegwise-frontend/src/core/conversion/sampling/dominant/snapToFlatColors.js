@@ -1,15 +1,15 @@
-import { mapColorGrid } from '../colorGrid.js';
+import { getRgbDistance, mapColorGrid } from '../colorGrid.js';
 import { findFlatColors } from './findFlatColors.js';
 import { getYuvDistance } from './getYuvDistance.js';
 
 // Colors that are equal in their upper 5 bits per channel share one search.
 const SEARCH_BIN_MASK = 0xf8f8f8;
 
-function findNearestColor(color, flatColors) {
+function findNearestColor(color, flatColors, getDistance) {
     let nearestColor = color;
     let minDistance = Infinity;
     for (let index = 0; index < flatColors.length; index++) {
-        const distance = getYuvDistance(color, flatColors[index]);
+        const distance = getDistance(color, flatColors[index]);
         if (distance < minDistance) {
             minDistance = distance;
             nearestColor = flatColors[index];
@@ -21,6 +21,7 @@ function findNearestColor(color, flatColors) {
 /** Returns the grid with each color replaced by the nearest of those that `findFlatColors` finds with `options`. */
 export async function snapToFlatColors(colorGrid, options, scheduler) {
     const flatColors = await findFlatColors(colorGrid, options, scheduler.createStage(0, 0.5));
+    const getDistance = options.isNoisy ? getYuvDistance : getRgbDistance;
     const flatColorSet = new Set(flatColors);
     const nearestColors = new Map();
     function getFlatColor(color) {
@@ -29,7 +30,7 @@ export async function snapToFlatColors(colorGrid, options, scheduler) {
         }
         const bin = color & SEARCH_BIN_MASK;
         if (!nearestColors.has(bin)) {
-            nearestColors.set(bin, findNearestColor(color, flatColors));
+            nearestColors.set(bin, findNearestColor(color, flatColors, getDistance));
         }
         return nearestColors.get(bin);
     }
