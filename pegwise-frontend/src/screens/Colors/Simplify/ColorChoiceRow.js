@@ -3,14 +3,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import BeadSwatch from '../../../components/BeadSwatch.js';
+import ColorSummary from '../../../components/ColorSummary.js';
 import IconButton from '../../../components/IconButton.js';
-import Text from '../../../components/Text.js';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
 import { toggleColorExclusion, toggleColorLock } from '../../../core/conversion/simplification/colorChoices.js';
 import { spacing } from '../../../styles/tokens.js';
-
-const SWATCH_SIZE = 34;
 
 function ColorChoiceRow({ color, beadCount, isLocked, isExcluded, canExclude, setOptions }) {
     const { getText } = useLocalization();
@@ -19,15 +16,7 @@ function ColorChoiceRow({ color, beadCount, isLocked, isExcluded, canExclude, se
 
     return (
         <View style={styles.row}>
-            <BeadSwatch hex={color.hex} size={SWATCH_SIZE} />
-            <View style={styles.texts}>
-                <Text isBold numberOfLines={1}>
-                    {code}
-                </Text>
-                <Text variant="label" color="textSecondary">
-                    {isExcluded ? getText('simplify.excluded') : usageText}
-                </Text>
-            </View>
+            <ColorSummary color={color} detail={isExcluded ? getText('simplify.excluded') : usageText} />
             <IconButton
                 icon={isLocked ? Lock : LockOpen}
                 label={getText('simplify.lockColor', { code })}
@@ -51,5 +40,4 @@ export default memo(ColorChoiceRow);
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
-    texts: { flex: 1, paddingLeft: spacing.sm },
 });

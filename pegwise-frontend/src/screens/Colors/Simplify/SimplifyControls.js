@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import Notice from '../../../components/Notice.js';
 import SegmentedControl from '../../../components/SegmentedControl.js';
+import Text from '../../../components/Text.js';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
 import { spacing } from '../../../styles/tokens.js';
 import ColorChoiceRow from './ColorChoiceRow.js';
@@ -15,13 +15,15 @@ const TAB_NAMES = ['colors', 'details', 'tone'];
 export default function SimplifyControls({ simplification }) {
     const { getText } = useLocalization();
     const [tabName, setTabName] = useState('colors');
-    const { options, setOptions, canRegenerate, canExcludeColor } = simplification;
-    const { availableColors = [], colorChoices = [] } = simplification.previewTask.value ?? {};
+    const { options, setOptions, canRegenerate, canExcludeColor, savedColorCount } = simplification;
+    const { availableColors, colorChoices = [] } = simplification.previewTask.value ?? {};
+    // Until the first preview, the slider ends just above the saved count, so that a saved limit does not read "All".
+    const availableCount = availableColors?.length ?? savedColorCount + 1;
     const updateOptions = (fields) => setOptions((previousOptions) => ({ ...previousOptions, ...fields }));
 
     const header = (
         <>
-            {canRegenerate && (
+            {canRegenerate ? (
                 <SegmentedControl
                     label={getText('simplify.tabs.label')}
                     options={TAB_NAMES.map((name) => ({ value: name, label: getText(`simplify.tabs.${name}`) }))}
@@ -29,9 +31,13 @@ export default function SimplifyControls({ simplification }) {
                     onChange={setTabName}
                     style={styles.tabs}
                 />
+            ) : (
+                <Text variant="label" color="textSecondary">
+                    {getText('simplify.cellsOnly')}
+                </Text>
             )}
             {tabName === 'colors' && (
-                <ColorControls options={options} availableCount={availableColors.length} onChange={updateOptions} />
+                <ColorControls options={options} availableCount={availableCount} onChange={updateOptions} />
             )}
             {tabName === 'details' && <DetailControls options={options} onChange={updateOptions} />}
             {tabName === 'tone' && <ToneControls options={options} onChange={updateOptions} />}
@@ -53,7 +59,6 @@ export default function SimplifyControls({ simplification }) {
                 />
             )}
             ListHeaderComponent={header}
-            ListFooterComponent={canRegenerate ? null : <Notice message={getText('simplify.cellsOnly')} />}
             style={styles.list}
             contentContainerStyle={styles.content}
         />

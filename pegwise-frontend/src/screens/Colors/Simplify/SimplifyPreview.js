@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
         backgroundColor: colors.background,
     },
     savedColumn: { flex: 2, justifyContent: 'center', gap: spacing.xs },
-    savedPattern: { flex: 0.5 },
+    savedPattern: { width: '100%', maxHeight: '70%', aspectRatio: 1, alignSelf: 'center' },
     arrow: { justifyContent: 'center' },
     previewPattern: { flex: 5 },
 });

@@ -5,10 +5,13 @@ import { NEUTRAL_TONE, TONE_NAMES } from '../../../core/conversion/optionRanges.
 
 const MAX_LEVEL = 100;
 const LEVEL_STEP = 5;
+// The slider library treats a value of 0 as unset, so 0 cannot be the middle of the track.
+const NEUTRAL_POSITION = MAX_LEVEL;
 
 export default function ToneControls({ options, onChange }) {
     const { getText } = useLocalization();
     const tone = options.toneAdjustments ?? NEUTRAL_TONE;
+    const setLevel = (name, level) => onChange({ toneAdjustments: { ...tone, [name]: level / MAX_LEVEL } });
 
     return (
         <>
@@ -18,12 +21,12 @@ export default function ToneControls({ options, onChange }) {
                     <Slider
                         key={name}
                         label={getText(`simplify.tone.${name}`)}
-                        value={level}
+                        value={level + NEUTRAL_POSITION}
                         valueText={level > 0 ? `+${level}` : String(level)}
-                        min={-MAX_LEVEL}
-                        max={MAX_LEVEL}
+                        min={NEUTRAL_POSITION - MAX_LEVEL}
+                        max={NEUTRAL_POSITION + MAX_LEVEL}
                         step={LEVEL_STEP}
-                        onChange={(value) => onChange({ toneAdjustments: { ...tone, [name]: value / MAX_LEVEL } })}
+                        onChange={(position) => setLevel(name, position - NEUTRAL_POSITION)}
                     />
                 );
             })}
