@@ -29,7 +29,7 @@ function splitIntoRows(items, columnCount) {
  * A virtualized grid as wide as the screen, which adds columns as the window widens. A section is
  * `{ key, header, items }`, and `renderCard(item, cardWidth)` returns a keyed element.
  */
-export default function CardGrid({ sections, renderCard, bottomPadding = spacing.xs }) {
+export default function CardGrid({ sections, renderCard, footer, bottomPadding = spacing.xs }) {
     const insets = useSafeAreaInsets();
     const { columnCount, cardWidth } = useGridColumns();
 
@@ -46,7 +46,9 @@ export default function CardGrid({ sections, renderCard, bottomPadding = spacing
                 <View style={styles.row}>{rowItems.map((item) => renderCard(item, cardWidth))}</View>
             )}
             stickySectionHeadersEnabled={false}
-            initialNumToRender={INITIAL_ROW_COUNT}
+            ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+            // The first section header counts as an item.
+            initialNumToRender={1 + INITIAL_ROW_COUNT}
             windowSize={RENDER_WINDOW_SIZE}
             contentContainerStyle={{ paddingTop: spacing.sm, paddingBottom: bottomPadding + insets.bottom }}
         />
@@ -55,5 +57,6 @@ export default function CardGrid({ sections, renderCard, bottomPadding = spacing
 
 const styles = StyleSheet.create({
     header: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+    footer: { paddingHorizontal: spacing.lg },
     row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
         aspectRatio: 1,
         overflow: 'hidden',
         borderRadius: radii.card - CARD_PADDING,
-        backgroundColor: colors.background,
+        backgroundColor: colors.canvasBackground,
     },
     texts: { flexGrow: 1, padding: spacing.sm, paddingBottom: CARD_PADDING },
     progress: {

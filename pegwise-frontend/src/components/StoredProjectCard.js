@@ -19,6 +19,7 @@ export default function StoredProjectCard({ summary, ...cardProps }) {
             picture={
                 <ProjectThumbnail
                     summary={summary}
+                    hasPegs={false}
                     contentFit={isGridFull ? 'cover' : 'contain'}
                     style={[styles.picture, !isGridFull && styles.insetPicture]}
                 />

@@ -7,8 +7,11 @@ import { appendNameSuffix } from '../core/project/appendNameSuffix.js';
 import { useProjectLimit } from './useProjectLimit.js';
 import { useSampleFactory } from './useSampleFactory.js';
 
-/** Returns what a project or sample card can do, each action with its confirmation and its error message. */
-export function useProjectActions({ id, name, isSample, markedCount = 0 }) {
+/**
+ * Returns the actions of project and sample cards, each with its confirmation and its error message. They take a
+ * project summary. Call this hook above the grid: a rotation remounts cards, which would drop a blocked duplicate.
+ */
+export function useProjectActions() {
     const navigation = useNavigation();
     const { getText } = useLocalization();
     const { confirmAction, showMessage } = useDialog();
@@ -28,19 +31,20 @@ export function useProjectActions({ id, name, isSample, markedCount = 0 }) {
         }
     }
 
-    async function storeCopy() {
+    async function storeCopy({ id, name }) {
         const copyName = appendNameSuffix(name, getText('projects.duplicate.nameSuffix'));
         await library.duplicateProject(id, copyName, createSample);
         showSnackbar({ message: getText('projects.duplicate.done', { name: copyName }) });
     }
 
     return {
-        openProject: () => navigation.navigate(markedCount > 0 ? 'Build' : 'Colors', { projectId: id }),
-        renameProject: (newName) => runAction('rename', () => library.renameProject(id, newName)),
-        duplicateProject: () => runWithinProjectLimit(() => runAction('duplicate', storeCopy)),
+        openProject: ({ id, markedCount }) =>
+            navigation.navigate(markedCount > 0 ? 'Build' : 'Colors', { projectId: id }),
+        renameProject: ({ id }, newName) => runAction('rename', () => library.renameProject(id, newName)),
+        duplicateProject: (summary) => runWithinProjectLimit(() => runAction('duplicate', () => storeCopy(summary))),
 
         /** Deletes a regular project, or resets a sample. */
-        async deleteProject() {
+        async deleteProject({ id, name, isSample }) {
             const actionName = isSample ? 'reset' : 'delete';
             const isConfirmed = await confirmAction({
                 title: getText(`projects.${actionName}.title`, { name }),

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { useProjects } from '../contexts/ProjectsContext.js';
 import { useWallet } from '../contexts/WalletContext.js';
 import { canAddProject } from '../core/project/projectLimit.js';
@@ -14,17 +14,20 @@ export function useProjectLimit() {
     const { isUnlimited } = useWallet();
     const blockedActionRef = useRef(null);
 
-    const isWithinLimit = () => canAddProject({ summaries: getSummaries(), isUnlimited });
+    const isWithinLimit = useCallback(
+        () => canAddProject({ summaries: getSummaries(), isUnlimited }),
+        [getSummaries, isUnlimited],
+    );
 
-    const resumeBlockedAction = useEffectEvent(() => {
-        const action = blockedActionRef.current;
-        blockedActionRef.current = null;
-        if (action && isWithinLimit()) {
-            action();
-        }
-    });
-
-    useEffect(() => navigation.addListener('focus', () => resumeBlockedAction()), [navigation]);
+    useFocusEffect(
+        useCallback(() => {
+            const blockedAction = blockedActionRef.current;
+            blockedActionRef.current = null;
+            if (blockedAction && isWithinLimit()) {
+                blockedAction();
+            }
+        }, [isWithinLimit]),
+    );
 
     async function runWithinProjectLimit(action) {
         if (isWithinLimit()) {

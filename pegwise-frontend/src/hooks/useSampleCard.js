@@ -1,22 +1,33 @@
 import { useLocalization } from '../contexts/LocalizationContext.js';
 import { useProjectSummaries } from '../contexts/ProjectsContext.js';
 import { getSampleProjectId } from '../core/project/sampleProjectId.js';
-import { useProjectActions } from './useProjectActions.js';
 
 /**
- * Returns `{ summary, cardProps }` for the sample of a gallery design. `summary` is `null` unless the sample has stored,
- * readable changes, and `cardProps` go to a `MenuCard`.
+ * Returns `{ summary, cardProps }` for the sample of a gallery design. `actions` comes from `useProjectActions`.
+ * `summary` is `null` unless the sample has stored, readable changes, and `cardProps` go to a `MenuCard`.
  */
-export function useSampleCard(design) {
+export function useSampleCard(design, actions) {
     const { getText } = useLocalization();
     const id = getSampleProjectId(design.id);
     const storedSummary = useProjectSummaries().find((projectSummary) => projectSummary.id === id);
-    const summary = storedSummary && !storedSummary.isDamaged ? storedSummary : null;
-    const name = summary?.name ?? getText(`gallery.designs.${design.id}`);
-    const { openProject, duplicateProject, deleteProject } = useProjectActions(summary ?? { id, name, isSample: true });
+    const isStored = storedSummary !== undefined;
+    const summary = isStored && !storedSummary.isDamaged ? storedSummary : null;
+    const sample = summary ?? { id, name: getText(`gallery.designs.${design.id}`), isSample: true, markedCount: 0 };
 
-    const duplicateItem = { label: getText('projects.duplicate.sampleAction'), onSelect: duplicateProject };
-    const resetItem = { label: getText('projects.reset.action'), isDestructive: true, onSelect: deleteProject };
-    const menuItems = storedSummary ? [duplicateItem, resetItem] : [duplicateItem];
-    return { summary, cardProps: { name, menuItems, onPress: openProject } };
+    const duplicateItem = {
+        label: getText('projects.duplicate.sampleAction'),
+        onSelect: () => actions.duplicateProject(sample),
+    };
+    const resetItem = {
+        label: getText('projects.reset.action'),
+        isDestructive: true,
+        onSelect: () => actions.deleteProject(sample),
+    };
+    const cardProps = {
+        name: sample.name,
+        menuItems: isStored ? [duplicateItem, resetItem] : [duplicateItem],
+        hasMenuButton: isStored,
+        onPress: () => actions.openProject(sample),
+    };
+    return { summary, cardProps };
 }

@@ -13,7 +13,7 @@ export default function DesignCard({ design, ...cardProps }) {
         <PatternCard
             name={getText(`gallery.designs.${design.id}`)}
             details={formatPatternDetails({ ...pattern, colorCount: pattern.palette.length }, getText)}
-            picture={<PatternThumbnail pattern={pattern} style={styles.picture} />}
+            picture={<PatternThumbnail pattern={pattern} hasPegs={false} style={styles.picture} />}
             {...cardProps}
         />
     );

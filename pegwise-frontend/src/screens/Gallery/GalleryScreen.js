@@ -7,6 +7,7 @@ import SectionHeader from '../../components/SectionHeader.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { PRESET_IDS } from '../../core/conversion/presets.js';
 import { useImageAcquisition } from '../../hooks/useImageAcquisition.js';
+import { useProjectActions } from '../../hooks/useProjectActions.js';
 import { spacing } from '../../styles/tokens.js';
 import { GALLERY_CATEGORIES } from '../../utilities/galleryDesigns.js';
 import DesignCard from './DesignCard.js';
@@ -18,6 +19,7 @@ export default function GalleryScreen({ navigation, route }) {
     const { importAssetImage, isImporting } = useImageAcquisition((sourceImage) =>
         navigation.navigate('AdjustImage', { sourceImage, presetId: PRESET_IDS.flatArtwork }),
     );
+    const sampleActions = useProjectActions();
     const isSampleList = route.params?.isSampleList ?? false;
 
     const sections = GALLERY_CATEGORIES.map(({ id, designs }, categoryIndex) => ({
@@ -38,7 +40,7 @@ export default function GalleryScreen({ navigation, route }) {
 
     function renderCard(design, width) {
         if (isSampleList) {
-            return <SampleCard key={design.id} design={design} width={width} />;
+            return <SampleCard key={design.id} actions={sampleActions} design={design} width={width} />;
         }
         const handlePress = () => importAssetImage(design.image, getText(`gallery.designs.${design.id}`));
         return <DesignCard key={design.id} design={design} width={width} onPress={handlePress} />;

@@ -2,8 +2,8 @@ import StoredProjectCard from '../../components/StoredProjectCard.js';
 import { useSampleCard } from '../../hooks/useSampleCard.js';
 import DesignCard from './DesignCard.js';
 
-export default function SampleCard({ design, width }) {
-    const { summary, cardProps } = useSampleCard(design);
+export default function SampleCard({ design, width, actions }) {
+    const { summary, cardProps } = useSampleCard(design, actions);
 
     return summary ? (
         <StoredProjectCard summary={summary} width={width} {...cardProps} />

@@ -6,9 +6,9 @@ import RenameDialog from '../../components/RenameDialog.js';
 import Touchable from '../../components/Touchable.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useWindowInsets } from '../../contexts/OverlayContext.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useProjectActions } from '../../hooks/useProjectActions.js';
 import { colors, radii, shadows, spacing } from '../../styles/tokens.js';
-import DamagedProjectCard from './DamagedProjectCard.js';
 import ProjectCard from './ProjectCard.js';
 import ProjectsHeading from './ProjectsHeading.js';
 import SamplesRow from './SamplesRow.js';
@@ -16,30 +16,32 @@ import SamplesRow from './SamplesRow.js';
 const ADD_BUTTON_SIZE = 64;
 const ADD_ICON_SIZE = 30;
 
-function ProjectRenameDialog({ summary, onClose }) {
-    const { renameProject } = useProjectActions(summary);
-    return <RenameDialog name={summary.name} onRename={renameProject} onClose={onClose} />;
-}
-
 /** The samples and the cards of the user's projects, under the floating add button. */
 export default function ProjectGrid({ summaries, onCreate }) {
     const { getText } = useLocalization();
     const insets = useWindowInsets();
+    const { isCompactHeight } = useLayout();
+    const actions = useProjectActions();
     // A rotation remounts the cards that change rows, so the dialog's state lives here.
     const [summaryToRename, setSummaryToRename] = useState(null);
 
+    // In a short window, the samples would push the projects out of view, so they follow them.
     const header = (
-        <View style={styles.header}>
-            <SamplesRow />
+        <View style={!isCompactHeight && styles.headerWithSamples}>
+            {!isCompactHeight && <SamplesRow />}
             <ProjectsHeading projectCount={summaries.length} />
         </View>
     );
 
     function renderCard(summary, width) {
-        return summary.isDamaged ? (
-            <DamagedProjectCard key={summary.id} summary={summary} width={width} />
-        ) : (
-            <ProjectCard key={summary.id} summary={summary} width={width} onRequestRename={setSummaryToRename} />
+        return (
+            <ProjectCard
+                key={summary.id}
+                summary={summary}
+                width={width}
+                actions={actions}
+                onRequestRename={setSummaryToRename}
+            />
         );
     }
 
@@ -48,6 +50,7 @@ export default function ProjectGrid({ summaries, onCreate }) {
             <CardGrid
                 sections={[{ key: 'projects', header, items: summaries }]}
                 renderCard={renderCard}
+                footer={isCompactHeight && <SamplesRow />}
                 bottomPadding={ADD_BUTTON_SIZE + spacing.lg}
             />
             <Touchable
@@ -58,7 +61,11 @@ export default function ProjectGrid({ summaries, onCreate }) {
                 <Plus size={ADD_ICON_SIZE} color={colors.textInverse} />
             </Touchable>
             {summaryToRename && (
-                <ProjectRenameDialog summary={summaryToRename} onClose={() => setSummaryToRename(null)} />
+                <RenameDialog
+                    name={summaryToRename.name}
+                    onRename={(name) => actions.renameProject(summaryToRename, name)}
+                    onClose={() => setSummaryToRename(null)}
+                />
             )}
         </View>
     );
@@ -67,7 +74,7 @@ export default function ProjectGrid({ summaries, onCreate }) {
 const styles = StyleSheet.create({
     container: { flex: 1 },
     // The touch target of "See all" already adds space above the first heading.
-    header: { marginTop: -spacing.sm },
+    headerWithSamples: { marginTop: -spacing.sm },
     addButton: {
         position: 'absolute',
         right: spacing.lg,

@@ -9,12 +9,12 @@ import { spacing } from '../../styles/tokens.js';
 const TILE_WIDTH = 96;
 const PICTURE_SIZE = 68;
 
-export default function SampleTile({ design }) {
-    const { summary, cardProps } = useSampleCard(design);
+export default function SampleTile({ design, actions }) {
+    const { summary, cardProps } = useSampleCard(design, actions);
     const pictureProps = { view: 'flat', hasPegs: false, style: styles.picture };
 
     return (
-        <MenuCard width={TILE_WIDTH} hasMenuButton={summary !== null} style={styles.tile} {...cardProps}>
+        <MenuCard width={TILE_WIDTH} style={styles.tile} {...cardProps}>
             {summary ? (
                 <ProjectThumbnail summary={summary} {...pictureProps} />
             ) : (

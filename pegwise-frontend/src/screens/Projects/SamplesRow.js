@@ -5,6 +5,7 @@ import SectionHeader from '../../components/SectionHeader.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useProjectSummaries } from '../../contexts/ProjectsContext.js';
 import { getSampleDesignId } from '../../core/project/sampleProjectId.js';
+import { useProjectActions } from '../../hooks/useProjectActions.js';
 import { spacing } from '../../styles/tokens.js';
 import { getGalleryDesign } from '../../utilities/galleryDesigns.js';
 import SampleTile from './SampleTile.js';
@@ -28,6 +29,7 @@ const FEATURED_DESIGN_IDS = [
 export default function SamplesRow() {
     const navigation = useNavigation();
     const { getText } = useLocalization();
+    const actions = useProjectActions();
     const changedDesignIds = useProjectSummaries()
         .filter((summary) => summary.isSample)
         .map((summary) => getSampleDesignId(summary.id));
@@ -52,7 +54,7 @@ export default function SamplesRow() {
                 contentContainerStyle={styles.tiles}
             >
                 {designs.map((design) => (
-                    <SampleTile key={design.id} design={design} />
+                    <SampleTile key={design.id} design={design} actions={actions} />
                 ))}
             </ScrollView>
         </View>

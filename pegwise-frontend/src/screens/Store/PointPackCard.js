@@ -3,6 +3,7 @@ import BeadSwatch from '../../components/BeadSwatch.js';
 import Card from '../../components/Card.js';
 import Text from '../../components/Text.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { CARTOON_TIERS } from '../../core/cloudCartoon/cloudOptions.js';
 import { colors, spacing } from '../../styles/tokens.js';
 import PurchaseButton from './PurchaseButton.js';
 
@@ -19,6 +20,9 @@ export default function PointPackCard({ points, coinCount, offer }) {
             </View>
             <Text variant="title" align="center">
                 {getText('common.pointCount', { count: points })}
+            </Text>
+            <Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
+                {getText('store.points.packHint', { count: Math.floor(points / CARTOON_TIERS.standard.cost) })}
             </Text>
             <PurchaseButton
                 offer={offer}

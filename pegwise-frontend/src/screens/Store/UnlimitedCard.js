@@ -9,8 +9,7 @@ import { useLayout } from '../../hooks/useLayout.js';
 import { colors, radii, spacing } from '../../styles/tokens.js';
 import PurchaseButton from './PurchaseButton.js';
 
-const ILLUSTRATION_SIZE = 112;
-const NARROW_ILLUSTRATION_SIZE = 84;
+const ILLUSTRATION_SIZE = 104;
 
 export default function UnlimitedCard({ offer, isOwned }) {
     const { getText } = useLocalization();
@@ -32,11 +31,7 @@ export default function UnlimitedCard({ offer, isOwned }) {
                         {getText('store.unlimited.message')}
                     </Text>
                 </View>
-                <DesignIllustration
-                    designId="rainbow"
-                    size={isNarrow ? NARROW_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE}
-                    tiltDegrees={5}
-                />
+                <DesignIllustration designId="rainbow" size={ILLUSTRATION_SIZE} tiltDegrees={5} />
             </View>
             {isOwned ? (
                 <Badge

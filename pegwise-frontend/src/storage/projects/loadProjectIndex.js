@@ -13,7 +13,8 @@ const indexCache = createValueRepository({
 
 // ISO timestamps sort as text. The id breaks a tie, so that the order is the same at every launch.
 function compareNewestFirst(a, b) {
-    return a.updatedAt + a.id < b.updatedAt + b.id ? 1 : -1;
+    const field = a.updatedAt === b.updatedAt ? 'id' : 'updatedAt';
+    return a[field] < b[field] ? 1 : -1;
 }
 
 /** Resolves to the observable list of project summaries, most recently changed first. */
