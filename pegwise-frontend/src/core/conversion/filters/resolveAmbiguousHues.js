@@ -18,6 +18,7 @@ const getDarkWeight = createRamp(88, 72);
 
 // Olive turns green when it is vivid and its hue exceeds an orange surround's, and brown in any other warm surround.
 const getHueContrastWeight = createRamp(7, 11);
+const getGreenishWeight = createRamp(78, 83);
 const getVividWeight = createRamp(20, 25);
 const getOrangeSurroundWeight = createRamp(77, 72);
 const getWarmSurroundWeight = createRamp(116, 106);
@@ -46,7 +47,10 @@ function getOliveHueShift({ lightness, chroma, hue }, surroundHue) {
     }
     const oliveWeight = getOliveHueWeight(hue) * getDullWeight(chroma) * getDarkWeight(lightness);
     const greenWeight =
-        getHueContrastWeight(hue - surroundHue) * getOrangeSurroundWeight(surroundHue) * getVividWeight(chroma);
+        getHueContrastWeight(hue - surroundHue) *
+        getOrangeSurroundWeight(surroundHue) *
+        getGreenishWeight(hue) *
+        getVividWeight(chroma);
     const brownWeight = (1 - greenWeight) * getWarmSurroundWeight(surroundHue);
     return oliveWeight * (greenWeight * GREEN_SHIFT_DEGREES + brownWeight * BROWN_SHIFT_FRACTION * (BROWN_HUE - hue));
 }

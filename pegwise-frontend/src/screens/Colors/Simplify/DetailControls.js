@@ -10,6 +10,7 @@ const PERCENT_STEP = 5;
 export default function DetailControls({ options, onChange }) {
     const { getText } = useLocalization();
     const percent = Math.round((options.ditherStrength ?? 0) * MAX_PERCENT);
+    const isDitheringMerged = percent > 0 && options.shouldMergeIsolatedCells;
     const canSharpen = options.samplingMode !== 'dominant';
 
     return (
@@ -44,7 +45,7 @@ export default function DetailControls({ options, onChange }) {
                 onChange={(value) => onChange({ ditherStrength: value / MAX_PERCENT })}
             />
             <Text variant="label" color="textSecondary">
-                {getText('simplify.dithering.hint')}
+                {getText(isDitheringMerged ? 'simplify.dithering.mergeHint' : 'simplify.dithering.hint')}
             </Text>
         </>
     );
