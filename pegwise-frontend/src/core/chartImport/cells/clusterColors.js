@@ -1,0 +1,81 @@
+import { addColor, createColorSum, getMeanColor } from '../../color/colorSum.js';
+import { NO_COLOR } from '../../conversion/sampling/colorGrid.js';
+import { getYuvDistance } from '../../conversion/sampling/dominant/getYuvDistance.js';
+import { EMPTY_CELL } from '../../project/cellValue.js';
+
+// A cluster is the fringe of one this many times larger within this many radii.
+const MIN_FRINGE_SIZE_RATIO = 5;
+const MAX_FRINGE_RADII = 2;
+
+// Bounds the work on an image that is not a chart. No bead brand has this many colors.
+const MAX_CLUSTER_COUNT = 400;
+
+/** Returns `[{ color, count }]` for the distinct colors of the grid, most frequent first. */
+async function countColors({ widthCells, heightCells, colors }, scheduler) {
+    const counts = new Map();
+    await scheduler.runSteps(heightCells, (row) => {
+        for (let cellIndex = row * widthCells; cellIndex < (row + 1) * widthCells; cellIndex++) {
+            counts.set(colors[cellIndex], (counts.get(colors[cellIndex]) ?? 0) + 1);
+        }
+    });
+    counts.delete(NO_COLOR);
+    return Array.from(counts, ([color, count]) => ({ color, count })).sort((a, b) => b.count - a.count);
+}
+
+function findNearestCluster(clusters, color) {
+    const nearest = { index: -1, distance: Infinity };
+    for (let index = 0; index < clusters.length; index++) {
+        const distance = getYuvDistance(clusters[index].color, color);
+        if (distance < nearest.distance) {
+            nearest.index = index;
+            nearest.distance = distance;
+        }
+    }
+    return nearest;
+}
+
+/** Adds each of `groups` in turn to the nearest cluster if `canJoin` allows it, and otherwise starts a new cluster. */
+async function gatherGroups(groups, canJoin, scheduler) {
+    const clusters = [];
+    await scheduler.runSteps(groups.length, (groupIndex) => {
+        const group = groups[groupIndex];
+        const { index, distance } = findNearestCluster(clusters, group.color);
+        let cluster = clusters[index];
+        if (index < 0 || (clusters.length < MAX_CLUSTER_COUNT && !canJoin(distance, cluster.count / group.count))) {
+            cluster = { colorSum: createColorSum() };
+            clusters.push(cluster);
+        }
+        addColor(cluster.colorSum, group.color, group.count);
+        cluster.color = getMeanColor(cluster.colorSum);
+        cluster.count = cluster.colorSum.weight;
+    });
+    return clusters.sort((a, b) => b.count - a.count);
+}
+
+/**
+ * Groups the colors within the YUV distance `radius`, so that noise does not split one printed color into several
+ * beads. Returns `{ cells, chartColors }`.
+ */
+export async function clusterColors(beadGrid, radius, scheduler) {
+    const { widthCells, heightCells, colors } = beadGrid;
+    const isNoise = (distance) => distance < radius;
+    const isFringe = (distance, sizeRatio) =>
+        isNoise(distance) || (distance < radius * MAX_FRINGE_RADII && sizeRatio >= MIN_FRINGE_SIZE_RATIO);
+
+    const groups = await countColors(beadGrid, scheduler.createStage(0, 0.2));
+    const smallClusters = await gatherGroups(groups, isNoise, scheduler.createStage(0.2, 0.5));
+    const clusters = await gatherGroups(smallClusters, isFringe, scheduler.createStage(0.5, 0.6));
+
+    const cellValues = new Map([[NO_COLOR, EMPTY_CELL]]);
+    await scheduler.createStage(0.6, 0.9).runSteps(groups.length, (groupIndex) => {
+        const { color } = groups[groupIndex];
+        cellValues.set(color, findNearestCluster(clusters, color).index + 1);
+    });
+    const cells = new Uint16Array(colors.length);
+    await scheduler.createStage(0.9, 1).runSteps(heightCells, (row) => {
+        for (let cellIndex = row * widthCells; cellIndex < (row + 1) * widthCells; cellIndex++) {
+            cells[cellIndex] = cellValues.get(colors[cellIndex]);
+        }
+    });
+    return { cells, chartColors: clusters.map(({ color }) => color) };
+}

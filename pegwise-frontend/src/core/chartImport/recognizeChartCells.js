@@ -1,0 +1,12 @@
+import { matchChartColors } from './matchChartColors.js';
+import { readChartColors } from './readChartColors.js';
+
+/**
+ * Reads the cells of `grid`, as `detectChartGrid` returns it, and gives each the nearest of `candidateColors`.
+ * Returns the pattern `{ widthCells, heightCells, cells, palette }`.
+ */
+export async function recognizeChartCells(image, grid, options) {
+    const { candidateColors, shouldMergeIsolatedCells, signal, onProgress } = options;
+    const reading = await readChartColors(image, grid, { signal, onProgress });
+    return matchChartColors(reading, { candidateColors, shouldMergeIsolatedCells, signal });
+}
