@@ -20,6 +20,7 @@ function MeasuredCanvas({
     session,
     label,
     controls,
+    renderOverlay,
     view = 'chart',
     hasGrid = true,
     isStrokeEnabled = false,
@@ -69,6 +70,7 @@ function MeasuredCanvas({
                         symmetry={symmetry}
                         highlightedRow={highlightedRow}
                     />
+                    {renderOverlay?.({ layout, transform })}
                 </View>
             </GestureDetector>
             <CanvasControls {...geometry} pattern={pattern} viewport={viewport} commands={commands}>
@@ -83,6 +85,7 @@ function MeasuredCanvas({
  * `resolveAppearance` as props. Its other props:
  *
  * - `controls`: buttons for the floating toolbar.
+ * - `renderOverlay({ layout, transform })`: a layer over the pattern. `transform` is a shared value of `getTransform`.
  * - `highlightedRow`: the index in the region of a row to outline and keep in view.
  * - `selection`: a shared value with a rectangle of stored cells to outline, or `null`.
  * - `symmetry`: `{ isLeftRight, isTopBottom }`, the axes to draw.

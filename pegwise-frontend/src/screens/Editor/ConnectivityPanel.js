@@ -47,7 +47,7 @@ function RepairButtons({ check, onShowCell }) {
     }
 
     return (
-        <View style={styles.row}>
+        <View style={[styles.row, styles.buttons]}>
             <IconButton
                 icon={LocateFixed}
                 label={getText('editor.connectivity.showNext')}
@@ -71,10 +71,11 @@ function RepairButtons({ check, onShowCell }) {
     );
 }
 
-function CheckStatus({ check, onShowCell }) {
+/** Without `onClose`, it has no button that closes the check. */
+function CheckStatus({ check, onShowCell, onClose }) {
     const { getText } = useLocalization();
     const getCheckText = (key, params) => getText(`editor.connectivity.${key}`, params);
-    const { report, error, progress, retryTask, closeCheck } = check;
+    const { report, error, progress, retryTask } = check;
 
     if (error) {
         return (
@@ -83,7 +84,7 @@ function CheckStatus({ check, onShowCell }) {
                     icon={TriangleAlert}
                     iconColor={colors.error}
                     title={getCheckText('failed')}
-                    onClose={closeCheck}
+                    onClose={onClose}
                 />
                 <Button label={getText('common.tryAgain')} variant="neutral" isCompact onPress={retryTask} />
             </>
@@ -92,7 +93,7 @@ function CheckStatus({ check, onShowCell }) {
     if (!report) {
         return (
             <>
-                <StatusHeader title={getCheckText('checking')} onClose={closeCheck} />
+                <StatusHeader title={getCheckText('checking')} onClose={onClose} />
                 <ProgressBar progress={progress} label={getCheckText('checking')} />
             </>
         );
@@ -106,7 +107,7 @@ function CheckStatus({ check, onShowCell }) {
                     title={getCheckText('passedTitle')}
                     message={getCheckText('passedMessage')}
                 />
-                <Button label={getText('common.done')} variant="accent" isCompact onPress={closeCheck} />
+                {onClose && <Button label={getText('common.done')} variant="accent" isCompact onPress={onClose} />}
             </>
         );
     }
@@ -117,7 +118,7 @@ function CheckStatus({ check, onShowCell }) {
                 iconColor={colors.warning}
                 title={getCheckText('looseTitle', { count: report.looseIndices.length })}
                 message={getCheckText('looseMessage')}
-                onClose={closeCheck}
+                onClose={onClose}
             />
             <RepairButtons check={check} onShowCell={onShowCell} />
         </>
@@ -125,16 +126,23 @@ function CheckStatus({ check, onShowCell }) {
 }
 
 /** Replaces the editor's controls while the connectivity check is open. */
-export default function ConnectivityPanel(statusProps) {
+export default function ConnectivityPanel({ check, onShowCell }) {
+    const { getText } = useLocalization();
     const { isTwoPane } = useLayout();
-    const status = <CheckStatus {...statusProps} />;
 
     if (!isTwoPane) {
-        return <BottomPanelFrame>{status}</BottomPanelFrame>;
+        return (
+            <BottomPanelFrame>
+                <CheckStatus check={check} onShowCell={onShowCell} onClose={check.closeCheck} />
+            </BottomPanelFrame>
+        );
     }
     return (
         <ScrollPane>
-            <Card style={styles.card}>{status}</Card>
+            <Card style={styles.card}>
+                <CheckStatus check={check} onShowCell={onShowCell} />
+            </Card>
+            <Button label={getText('common.done')} variant="surface" onPress={check.closeCheck} />
         </ScrollPane>
     );
 }
@@ -143,6 +151,7 @@ const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     header: { minHeight: sizes.buttonHeight, paddingLeft: spacing.xs },
     fill: { flex: 1 },
+    buttons: { flexWrap: 'wrap' },
     button: { flexGrow: 1, flexShrink: 1 },
     showButton: { backgroundColor: colors.background },
     card: { gap: spacing.md },

@@ -39,7 +39,7 @@ export default function EditorScreen() {
     return (
         <ProjectScreen activeTab="Editor" subtitle={subtitle} headerActions={<HistoryButtons />}>
             <TwoPaneLayout
-                sideWidth={isLandscape || connectivityCheck.isOpen ? undefined : PORTRAIT_SIDE_WIDTH}
+                sideWidth={isLandscape ? undefined : PORTRAIT_SIDE_WIDTH}
                 primary={<EditorCanvas ref={canvasRef} editor={editor} connectivityCheck={connectivityCheck} />}
                 secondary={panel}
             />
