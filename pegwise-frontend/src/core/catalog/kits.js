@@ -1,5 +1,6 @@
 import { BRANDS } from './brands.js';
 import { RETAIL_KITS } from './retailKits.js';
+import { splitCodeList } from './splitCodeList.js';
 
 export const ALL_COLORS_KIT_ID = 'all';
 
@@ -10,7 +11,7 @@ const KITS = [
         names: { en: 'All colors', 'zh-Hans': '全部色号' },
         codes: brand.paletteRows.map(([code]) => code),
     })),
-    ...RETAIL_KITS.map(({ codeList, ...kit }) => ({ ...kit, codes: codeList.trim().split(/\s+/) })),
+    ...RETAIL_KITS.map(({ codeList, ...kit }) => ({ ...kit, codes: splitCodeList(codeList) })),
 ];
 
 /** Returns the brand's kits as `{ id, brandId, names, codes }`, starting with "All colors". */
