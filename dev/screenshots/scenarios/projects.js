@@ -67,6 +67,21 @@ export const scenarios = [
             projects: [...createFoxSeed().projects, createDesignProject('cat', { name: 'Cat', palette: [] })],
         }),
     },
+    {
+        name: 'projects-save-error',
+        createSeed: createFoxSeed,
+        async runSteps({ page, pressButton }) {
+            await page.evaluate(() => {
+                globalThis.preview.services.fileStore.writeBytes = () => {
+                    throw new Error('ENOSPC: no space left on device');
+                };
+            });
+            await pressButton('projects.menu', { name: 'Rusty' });
+            await pressButton('rename.action');
+            await pressButton('common.save');
+        },
+    },
+    { name: 'projects-sample', runSteps: ({ pressButton }) => pressButton('gallery.designs.strawberry') },
     { name: 'projects-open-error', route: { name: 'Colors', params: { projectId: 'missing' } } },
     { name: 'gallery-designs', route: { name: 'Gallery' } },
     {

@@ -24,6 +24,15 @@ export const scenarios = [
         route: { name: 'Store' },
         runSteps: ({ waitForText }) => waitForText('store.unlimited.buy', { price: '$4.99' }),
     },
+    {
+        name: 'store-loading',
+        async runSteps(driver) {
+            await driver.page.evaluate(() => {
+                globalThis.preview.services.billing.getProducts = () => new Promise(() => {});
+            });
+            await openStore(driver, 'success');
+        },
+    },
     { name: 'store-limit', route: { name: 'Store', params: { isAtProjectLimit: true } } },
     { name: 'store-owned', createSeed: () => ({ entitlement: { unlimited: true } }), route: { name: 'Store' } },
     {

@@ -4,7 +4,7 @@ import { convertHexToLab } from '../color/convertHexToLab.js';
 export const CELL_CHARACTERS = '.abcdefghijklmnopqrstuvwxyz';
 
 /** Returns a palette color that belongs to no brand. Its hex value serves as its code. */
-export function createDesignColor(hex) {
+function createDesignColor(hex) {
     return { code: hex, hex, lab: convertHexToLab(hex) };
 }
 
