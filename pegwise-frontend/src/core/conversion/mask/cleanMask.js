@@ -31,7 +31,7 @@ export function fillHoles(mask, maskStrokes) {
 }
 
 /** Removes each small detached piece of the subject, unless a Keep stroke is in it. */
-export function removeSmallComponents(mask, maskStrokes) {
+export function removeDetachedComponents(mask, maskStrokes) {
     const hasKeepStroke = createStrokeTest(mask, maskStrokes, 'keep');
     const components = findMaskComponents(mask, SUBJECT);
     const minArea = MIN_AREA_FRACTION * Math.max(...components.map(getArea));

@@ -1,11 +1,16 @@
 import { createScheduler } from '../../scheduling/createScheduler.js';
 import { analyzeImage } from './analyzeImage.js';
-import { fillHoles, removeSmallComponents } from './cleanMask.js';
-import { labelRegions } from './labelRegions.js';
+import { fillHoles, removeDetachedComponents } from './cleanMask.js';
+import { correctLabels, labelRegions } from './labelRegions.js';
 import { paintStrokes } from './paintStrokes.js';
 import { upsampleLabels } from './upsampleLabels.js';
 
-const analysisCache = new WeakMap();
+const firstPassCache = new WeakMap();
+
+async function runFirstPass(image, scheduler) {
+    const analysis = await analyzeImage(image, scheduler.createStage(0, 0.8));
+    return { analysis, automaticLabels: await labelRegions(analysis, scheduler.createStage(0.8, 1)) };
+}
 
 /**
  * Returns the `subjectMask` of `image`, guided by the Keep and Remove strokes in `maskStrokes`. The same arguments
@@ -13,14 +18,18 @@ const analysisCache = new WeakMap();
  */
 export async function segmentSubject(image, { maskStrokes = [], signal, onProgress } = {}) {
     const scheduler = createScheduler({ signal, onProgress });
-    if (!analysisCache.has(image)) {
-        analysisCache.set(image, await analyzeImage(image, scheduler.createStage(0, 0.6)));
+    if (!firstPassCache.has(image)) {
+        firstPassCache.set(image, await runFirstPass(image, scheduler.createStage(0, 0.7)));
     }
-    const analysis = analysisCache.get(image);
-    const regionLabels = await labelRegions(analysis, maskStrokes, scheduler.createStage(0.6, 0.8));
+    const { analysis, automaticLabels } = firstPassCache.get(image);
+    const regionLabels = await correctLabels(
+        analysis,
+        { automaticLabels, maskStrokes },
+        scheduler.createStage(0.7, 0.8),
+    );
     const mask = await upsampleLabels(image, analysis, regionLabels, scheduler.createStage(0.8, 1));
     paintStrokes(mask, maskStrokes);
     fillHoles(mask, maskStrokes);
-    removeSmallComponents(mask, maskStrokes);
+    removeDetachedComponents(mask, maskStrokes);
     return mask;
 }

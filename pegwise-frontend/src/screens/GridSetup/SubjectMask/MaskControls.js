@@ -18,11 +18,11 @@ const MODE_OPTIONS = [
 
 export default function MaskControls({ draft, onDone }) {
     const { getText } = useLocalization();
-    const { isTwoPane } = useLayout();
+    const { isLandscape } = useLayout();
     const { task } = draft;
 
     return (
-        <View style={[styles.controls, isTwoPane && styles.sideControls]}>
+        <View style={[styles.controls, isLandscape && styles.sideControls]}>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
                 <OptionGrid label={getText('subjectMask.brush')} columnCount={MODE_OPTIONS.length}>
                     {MODE_OPTIONS.map(({ mode, Icon, iconColor }) => (
@@ -60,7 +60,14 @@ export default function MaskControls({ draft, onDone }) {
 
 const styles = StyleSheet.create({
     controls: { backgroundColor: colors.surface },
-    sideControls: { flex: 1 },
-    content: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
+    sideControls: { width: sizes.minSidePaneWidth },
+    content: {
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: sizes.maxFormWidth,
+        gap: spacing.sm,
+        paddingVertical: spacing.md,
+        paddingHorizontal: spacing.lg,
+    },
     option: { minHeight: sizes.buttonHeight, flexDirection: 'row', gap: spacing.sm },
 });

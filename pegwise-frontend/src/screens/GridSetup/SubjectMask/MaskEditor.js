@@ -4,10 +4,10 @@ import HeaderButton from '../../../components/HeaderButton.js';
 import Overlay from '../../../components/Overlay.js';
 import Screen from '../../../components/Screen.js';
 import TaskProgress from '../../../components/TaskProgress.js';
-import TwoPaneLayout from '../../../components/TwoPaneLayout.js';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
 import { useDisabledBackSwipe } from '../../../hooks/useDisabledBackSwipe.js';
 import { useElementSize } from '../../../hooks/useElementSize.js';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { colors } from '../../../styles/tokens.js';
 import MaskCanvas from './MaskCanvas.js';
 import MaskControls from './MaskControls.js';
@@ -16,6 +16,7 @@ import { useMaskDraft } from './useMaskDraft.js';
 /** The full-window stroke editor. Every way out calls `onClose({ subjectMask, maskStrokes })`, so no work is lost. */
 export default function MaskEditor({ image, subjectMask, maskStrokes, onClose }) {
     const { getText } = useLocalization();
+    const { isLandscape } = useLayout();
     const [canvasSize, handleCanvasLayout] = useElementSize();
     const draft = useMaskDraft(image, { subjectMask, maskStrokes });
     const closeEditor = () => onClose(draft.result);
@@ -53,12 +54,17 @@ export default function MaskEditor({ image, subjectMask, maskStrokes, onClose })
                 }
                 onBack={closeEditor}
             >
-                <TwoPaneLayout primary={canvas} secondary={<MaskControls draft={draft} onDone={closeEditor} />} />
+                <View style={[styles.panes, isLandscape && styles.sideBySidePanes]}>
+                    {canvas}
+                    <MaskControls draft={draft} onDone={closeEditor} />
+                </View>
             </Screen>
         </Overlay>
     );
 }
 
 const styles = StyleSheet.create({
+    panes: { flex: 1 },
+    sideBySidePanes: { flexDirection: 'row' },
     canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvasBackground },
 });

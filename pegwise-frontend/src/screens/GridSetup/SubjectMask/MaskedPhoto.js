@@ -1,19 +1,18 @@
-import {
-    AlphaType,
-    ColorType,
-    FilterMode,
-    Group,
-    Image,
-    ImageShader,
-    MipmapMode,
-    Rect,
-    Skia,
-} from '@shopify/react-native-skia';
+import { AlphaType, ColorType, FilterMode, Group, Image, MipmapMode, Rect, Skia } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import { colors } from '../../../styles/tokens.js';
+import { GRID_LENGTH } from './strokeGeometry.js';
 
 const REMOVED_OPACITY = 0.3;
-const CHECKER_PIXELS = { width: 2, height: 2, data: Uint8Array.of(255, 0, 0, 255) };
+const CHECKER_ALPHA = 56;
+const CHECKER_BOUNDS = { x: 0, y: 0, width: GRID_LENGTH, height: GRID_LENGTH };
+const CHECKER_PIXELS = {
+    ...CHECKER_BOUNDS,
+    data: Uint8Array.from(
+        { length: GRID_LENGTH ** 2 },
+        (_, index) => CHECKER_ALPHA * (((index % GRID_LENGTH) + Math.floor(index / GRID_LENGTH)) % 2),
+    ),
+};
 const NEAREST_SAMPLING = { filter: FilterMode.Nearest, mipmap: MipmapMode.None };
 
 // The UI thread may still be drawing a replaced image, so it is left to the garbage collector and not disposed.
@@ -25,7 +24,7 @@ function useSkiaImage(pixels, colorType) {
     }, [pixels, colorType]);
 }
 
-/** Draws the subject of `image` in `bounds`, and its removed background faintly over a checkerboard. */
+/** Draws the subject of `image` in `bounds`, and its removed background faintly over a checkerboard. The caller clips. */
 export default function MaskedPhoto({ image, subjectMask, bounds }) {
     const photoImage = useSkiaImage(image, ColorType.RGBA_8888);
     const maskImage = useSkiaImage(subjectMask, ColorType.Alpha_8);
@@ -34,9 +33,7 @@ export default function MaskedPhoto({ image, subjectMask, bounds }) {
     return (
         <>
             <Rect rect={bounds} color={colors.surface} />
-            <Rect rect={bounds} color={colors.borderStrong}>
-                <ImageShader image={checkerImage} tx="repeat" ty="repeat" sampling={NEAREST_SAMPLING} />
-            </Rect>
+            <Image image={checkerImage} rect={CHECKER_BOUNDS} sampling={NEAREST_SAMPLING} />
             <Image image={photoImage} rect={bounds} fit="fill" opacity={REMOVED_OPACITY} />
             <Group layer>
                 <Image image={maskImage} rect={bounds} fit="fill" />

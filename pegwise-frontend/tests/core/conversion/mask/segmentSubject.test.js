@@ -91,6 +91,12 @@ describe('with strokes', () => {
         expect(isKept(mask, 0.12, 0.183)).toBe(true);
     });
 
+    test('removing the only subject does not bring the background back', async () => {
+        expect(
+            getKeptFraction(await segmentSubject(discImage, { maskStrokes: [createTap('remove', 0.5, 0.5)] })),
+        ).toBeLessThan(0.01);
+    });
+
     test('a later stroke overrides an earlier one', async () => {
         const maskStrokes = [createTap('remove', 0.68, 0.5), createTap('keep', 0.68, 0.5)];
 
