@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     overview: { flex: 1.1, gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.md },
     controls: { gap: spacing.sm, paddingTop: spacing.sm },
     fill: { flex: 1 },
-    actions: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingHorizontal: spacing.md },
 });

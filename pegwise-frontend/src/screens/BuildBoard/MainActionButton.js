@@ -8,12 +8,17 @@ import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { findUnfinishedBoardIndex, isFinished } from '../../core/boards/boardProgress.js';
 import { selectBoard } from '../../core/boards/buildPosition.js';
 import { useBuildProgress } from '../../hooks/useBuildProgress.js';
+import { useFontScale } from '../../hooks/useFontScale.js';
 import { useLayout } from '../../hooks/useLayout.js';
+
+// The icon and the longest word. With less room, as with large text, the button wraps to its own line.
+const MIN_WIDTH = 140;
 
 /** The next step, always under the thumb: complete the selection, open the next board, or finish the piece. */
 export default function MainActionButton({ boardState, marking, onFinish }) {
     const { getText } = useLocalization();
     const { isNarrow } = useLayout();
+    const fontScale = useFontScale();
     const { session } = useOpenProject();
     const buildProgress = useBuildProgress();
     const { board, boardProgress, isolatedEntry } = boardState;
@@ -38,9 +43,15 @@ export default function MainActionButton({ boardState, marking, onFinish }) {
     }
 
     const { icon, ...action } = getAction();
-    return <Button icon={isNarrow ? undefined : icon} style={styles.button} {...action} />;
+    return (
+        <Button
+            icon={isNarrow ? undefined : icon}
+            style={[styles.button, { flexBasis: MIN_WIDTH * fontScale }]}
+            {...action}
+        />
+    );
 }
 
 const styles = StyleSheet.create({
-    button: { flexGrow: 1, flexShrink: 1 },
+    button: { flexGrow: 1 },
 });

@@ -3,7 +3,7 @@ import SwitchIndicator from '../../components/SwitchIndicator.js';
 import Text from '../../components/Text.js';
 import Touchable from '../../components/Touchable.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
-import { radii, spacing } from '../../styles/tokens.js';
+import { radii, sizes, spacing } from '../../styles/tokens.js';
 
 export default function MarkingSwitch({ isMarking, backgroundColor, onToggle }) {
     const { getText } = useLocalization();
@@ -23,6 +23,7 @@ export default function MarkingSwitch({ isMarking, backgroundColor, onToggle }) 
 
 const styles = StyleSheet.create({
     switch: {
+        minHeight: sizes.touchTarget,
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.sm,
