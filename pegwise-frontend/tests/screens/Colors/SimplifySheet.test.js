@@ -60,7 +60,7 @@ test('the Details and Tone tabs set their options', async () => {
     fireEvent.press(screen.getByRole('switch', { name: 'Sharpen features' }));
     moveSlider('Dithering', 40);
     fireEvent.press(screen.getByRole('radio', { name: 'Tone' }));
-    moveSlider('Contrast', -25);
+    moveSlider('Contrast', 75);
     await pressButton('Apply');
 
     expect((await loadProject()).conversionOptions).toEqual({

@@ -32,7 +32,7 @@ export default function SimplifySheet({ onApply, onClose }) {
 
     if (previewTask.error) {
         return (
-            <BottomSheet title={getText('simplify.title')} isFullHeight onClose={onClose}>
+            <BottomSheet key="error" title={getText('simplify.title')} onClose={onClose}>
                 <ErrorState
                     title={getText('simplify.error.title')}
                     message={getText('simplify.error.message')}
