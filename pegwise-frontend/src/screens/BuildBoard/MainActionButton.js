@@ -17,7 +17,7 @@ const MIN_WIDTH = 140;
 /** The next step, always under the thumb: complete the selection, open the next board, or finish the piece. */
 export default function MainActionButton({ boardState, marking, onFinish }) {
     const { getText } = useLocalization();
-    const { isNarrow } = useLayout();
+    const { isNarrow, isCompactHeight } = useLayout();
     const fontScale = useFontScale();
     const { session } = useOpenProject();
     const buildProgress = useBuildProgress();
@@ -45,7 +45,7 @@ export default function MainActionButton({ boardState, marking, onFinish }) {
     const { icon, ...action } = getAction();
     return (
         <Button
-            icon={isNarrow ? undefined : icon}
+            icon={isNarrow || isCompactHeight ? undefined : icon}
             style={[styles.button, { flexBasis: MIN_WIDTH * fontScale }]}
             {...action}
         />
