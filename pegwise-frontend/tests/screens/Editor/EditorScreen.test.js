@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestProject, formatPatternRows } from '../../support/createTestProject.js';
 import { pressButton, resizeWindow } from '../../support/interactions.js';
 import { layOutPatternCanvas } from '../../support/patternCanvas.js';
+import { pressControl } from '../../support/pressControl.js';
 import { renderApp } from '../../support/renderApp.js';
 
 /** Opens the editor on `rows`. `dragAcrossColumns` drags along the first row. */
@@ -12,7 +13,7 @@ async function openEditor(rows, fields) {
         width: project.widthCells,
         height: project.heightCells,
     });
-    const loadProject = () => act(() => app.loadStoredProject(project.id));
+    const loadProject = () => app.loadStoredProject(project.id);
     return {
         tapCell,
         loadProject,
@@ -21,9 +22,7 @@ async function openEditor(rows, fields) {
     };
 }
 
-async function selectOption(name) {
-    fireEvent.press(await screen.findByRole('radio', { name }));
-}
+const selectOption = (name) => pressControl('radio', name);
 
 async function selectMoreTool(name) {
     await pressButton('More tools');
@@ -80,12 +79,13 @@ describe('drawing', () => {
     });
 
     test('the tool survives a rotation', async () => {
-        await openEditor(['1']);
-        await selectMoreTool('Ellipse');
+        const { tapCell, loadRows } = await openEditor(['11']);
+        await pressButton('Erase');
 
         await resizeWindow({ width: 1180, height: 820 });
+        await tapCell([0, 0]);
 
-        expect(screen.getByRole('button', { name: 'Ellipse' })).toBeSelected();
+        expect(await loadRows()).toEqual(['.1']);
     });
 });
 
