@@ -1,6 +1,7 @@
 import { createCartoonService } from 'pegwise-frontend/src/api/createCartoonService.js';
 import { createFakeBilling } from './fakes/createFakeBilling.js';
 import { createFakeCartoonService } from './fakes/createFakeCartoonService.js';
+import { renderFakeCartoon } from './fakes/renderFakeCartoon.js';
 
 const BILLING_DELAY_MS = 400;
 
@@ -12,6 +13,6 @@ export function createDevServices(deviceServices, { createFilePart } = {}) {
         billing: createFakeBilling({ delayMs: BILLING_DELAY_MS }),
         cartoonService: baseUrl
             ? createCartoonService({ baseUrl, createFilePart })
-            : createFakeCartoonService({ createResult: deviceServices.fileStore.readBytes }),
+            : createFakeCartoonService({ createResult: (uri) => renderFakeCartoon(deviceServices.imageDecoder, uri) }),
     };
 }

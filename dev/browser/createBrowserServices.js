@@ -5,6 +5,7 @@ import { pickers } from 'pegwise-frontend/src/device/pickers.js';
 import { createTemporaryUri } from 'pegwise-frontend/src/utilities/createTemporaryUri.js';
 import { createDevServices } from '../createDevServices.js';
 import { createBrowserPrinting } from './createBrowserPrinting.js';
+import { manipulateOnCanvas } from './manipulateOnCanvas.js';
 
 async function fetchBytes(url) {
     const response = await fetch(url);
@@ -23,7 +24,9 @@ function createBrowserImageDecoder(fileStore) {
     const imageDecoder = createImageDecoder({
         fileStore,
         async manipulateImage(uri, options) {
-            const imageFile = await manipulateImage(uri, options);
+            // expo-image-manipulator's browser build resizes in JavaScript, which takes many seconds for a photo.
+            const isLargeImage = options.format === 'jpeg' || options.actions?.some(({ type }) => type === 'resize');
+            const imageFile = await (isLargeImage ? manipulateOnCanvas(uri, options) : manipulateImage(uri, options));
             const extension = options.format === 'jpeg' ? 'jpg' : 'png';
             return { ...imageFile, uri: await storeUrl(fileStore, imageFile.uri, extension) };
         },

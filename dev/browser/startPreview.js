@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { deleteTemporaryFiles } from 'pegwise-frontend/src/device/deleteTemporaryFiles.js';
+import { BackHandler } from 'react-native';
 import DevApp from '../DevApp.js';
 import AutomatedApp from './AutomatedApp.js';
 import { createBrowserServices } from './createBrowserServices.js';
@@ -11,8 +12,18 @@ function keepCanvasesInSrgb() {
     Object.defineProperty(WebGL2RenderingContext.prototype, 'drawingBufferColorSpace', { get: () => 'srgb', set() {} });
 }
 
+// The action sheet listens for Android's back button, for which react-native-web logs an error. Escape replaces it.
+function mapEscapeToBackButton() {
+    BackHandler.addEventListener = (_eventName, onBack) => {
+        const handleKeyDown = ({ key }) => key === 'Escape' && onBack();
+        document.addEventListener('keydown', handleKeyDown);
+        return { remove: () => document.removeEventListener('keydown', handleKeyDown) };
+    };
+}
+
 export async function startPreview() {
     keepCanvasesInSrgb();
+    mapEscapeToBackButton();
     const fontResponse = await fetch('/canvaskit.woff2');
     installFallbackFont(globalThis.CanvasKit, await fontResponse.arrayBuffer());
     const fileStore = await openFileStore();

@@ -11,11 +11,18 @@ async function getTaskSeconds(devtools) {
     return metrics.find(({ name }) => name === 'TaskDuration').value;
 }
 
+// While the GPU process compiles a shader, the page uses no CPU time but draws no frame either.
+function waitForFrames(page) {
+    return page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+}
+
 // The page is idle when its main thread has used almost no CPU time for a whole sample.
-async function waitUntilIdle(devtools) {
+async function waitUntilIdle(page, devtools) {
     for (let sampleIndex = 0; sampleIndex < MAX_IDLE_SAMPLE_COUNT; sampleIndex++) {
         const startSeconds = await getTaskSeconds(devtools);
+        await waitForFrames(page);
         await waitMs(IDLE_SAMPLE_MS);
+        await waitForFrames(page);
         if ((await getTaskSeconds(devtools)) - startSeconds < MAX_IDLE_TASK_SECONDS) {
             return;
         }
@@ -44,10 +51,10 @@ export async function createScenarioRunner(driver, { language, windowSizes, seed
                 await page.context().setOffline(false);
                 await page.context().clearPermissions();
                 await driver.launchApp({ seed, route });
-                await runSteps?.({ ...driver, ...seedHelpers, waitUntilIdle: () => waitUntilIdle(devtools) });
+                await runSteps?.({ ...driver, ...seedHelpers, waitUntilIdle: () => waitUntilIdle(page, devtools) });
             }
             if (!isTransient) {
-                await waitUntilIdle(devtools);
+                await waitUntilIdle(page, devtools);
             }
             const bytes = await page.screenshot({ path: getOutputPath(name, language, windowSize.name) });
             screenshots.push({ ...windowSize, bytes });

@@ -55,6 +55,7 @@ export const scenarios = [
             await page.context().grantPermissions(['camera']);
             await pressButton('newSource.camera');
             await page.getByRole('button', { name: getText('camera.shutter'), exact: true, disabled: false }).waitFor();
+            await page.waitForFunction(() => document.querySelector('video').currentTime > 0.2);
             await page.locator('video').evaluate((video) => video.pause());
         },
     },

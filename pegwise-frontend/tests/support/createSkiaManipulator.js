@@ -1,4 +1,5 @@
-import { FilterMode, ImageFormat, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { AlphaType, ColorType, FilterMode, ImageFormat, MipmapMode, Skia } from '@shopify/react-native-skia';
+import { getActionTransform } from '../../../dev/fakes/getActionTransform.js';
 import { createTemporaryUri } from '../../src/utilities/createTemporaryUri.js';
 
 const ENCODINGS = {
@@ -6,33 +7,27 @@ const ENCODINGS = {
     jpeg: { imageFormat: ImageFormat.JPEG, extension: 'jpg' },
 };
 
-// Each action gives the size of its result, and the canvas transform that maps the centered image onto it.
-const ACTIONS = {
-    rotate: ({ width, height }, degrees) => ({
-        size: degrees % 180 === 0 ? { width, height } : { width: height, height: width },
-        transformCanvas: (canvas) => canvas.rotate(degrees, 0, 0),
-    }),
-    flip: (size, direction) => ({
-        size,
-        transformCanvas: (canvas) => (direction === 'horizontal' ? canvas.scale(-1, 1) : canvas.scale(1, -1)),
-    }),
-    crop: ({ width, height }, crop) => ({
-        size: crop,
-        transformCanvas: (canvas) =>
-            canvas.translate((width - crop.width) / 2 - crop.originX, (height - crop.height) / 2 - crop.originY),
-    }),
-    resize: ({ width, height }, size) => ({
-        size,
-        transformCanvas: (canvas) => canvas.scale(size.width / width, size.height / height),
-    }),
-};
+// CanvasKit keeps pixels unpremultiplied, so filtering would mix in the color of transparent pixels.
+function premultiplyImage(image) {
+    const info = {
+        width: image.width(),
+        height: image.height(),
+        colorType: ColorType.RGBA_8888,
+        alphaType: AlphaType.Premul,
+    };
+    const result = Skia.Image.MakeImage(info, Skia.Data.fromBytes(image.readPixels(0, 0, info)), info.width * 4);
+    image.dispose();
+    return result;
+}
 
-function applyAction(image, { type, value }) {
-    const { size, transformCanvas } = ACTIONS[type]({ width: image.width(), height: image.height() }, value);
-    const surface = Skia.Surface.Make(size.width, size.height);
+function applyAction(sourceImage, action) {
+    const image = premultiplyImage(sourceImage);
+    const transform = getActionTransform({ width: image.width(), height: image.height() }, action);
+    const surface = Skia.Surface.Make(transform.width, transform.height);
     const canvas = surface.getCanvas();
-    canvas.translate(size.width / 2, size.height / 2);
-    transformCanvas(canvas);
+    canvas.translate(transform.width / 2 + transform.translateX, transform.height / 2 + transform.translateY);
+    canvas.rotate(transform.degrees, 0, 0);
+    canvas.scale(transform.scaleX, transform.scaleY);
     canvas.drawImageOptions(image, -image.width() / 2, -image.height() / 2, FilterMode.Linear, MipmapMode.None);
     const result = surface.makeImageSnapshot();
     surface.dispose();

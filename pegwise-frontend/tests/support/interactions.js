@@ -1,12 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ActionSheetIOS, AppState, DeviceEventEmitter, Dimensions, Platform } from 'react-native';
+import { pressControl } from './pressControl.js';
 
 /** Waits until the button is enabled, then presses it. */
-export async function pressButton(name) {
-    const button = await screen.findByRole('button', { name, disabled: false });
-    await act(async () => {
-        fireEvent.press(button);
-    });
+export function pressButton(name) {
+    return pressControl('button', name);
 }
 
 /** Gives every mounted element that measures itself the same size. */
@@ -26,8 +24,16 @@ export async function selectMenuItem(label) {
         });
     } else {
         const menuItem = (await screen.findAllByRole('button', { name: label })).at(-1);
-        fireEvent.press(menuItem);
-        await waitFor(() => expect(screen.queryAllByRole('button', { name: label }).includes(menuItem)).toBe(false));
+        // The sheet ignores presses while it animates.
+        await waitFor(() => {
+            const isOpen = screen
+                .queryAllByRole('button', { name: label, includeHiddenElements: true })
+                .includes(menuItem);
+            if (isOpen) {
+                fireEvent.press(menuItem);
+            }
+            expect(isOpen).toBe(false);
+        });
     }
 }
 

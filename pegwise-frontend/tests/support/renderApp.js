@@ -43,7 +43,7 @@ export async function renderApp({ route, services: serviceOverrides, windowSize 
     async function loadStoredProject(projectId) {
         await setAppState('background');
         await setAppState('active');
-        const { project } = await createProjectRepository(services.fileStore).loadProject(projectId);
+        const { project } = await act(() => createProjectRepository(services.fileStore).loadProject(projectId));
         return project;
     }
 

@@ -16,4 +16,9 @@ jest.mock('react-native/Libraries/AppState/AppState', () => {
     return { __esModule: true, default: { currentState: 'active', addEventListener } };
 });
 
+jest.mock('expo-network', () => ({ useNetworkState: jest.fn(() => ({ isConnected: true })) }));
+
 beforeEach(() => jest.requireMock('@react-native-async-storage/async-storage').clear());
+
+// This runs before the library's own cleanup, which first yields and so lets a list's timer fire outside `act`.
+afterEach(() => jest.requireActual('@testing-library/react-native/pure').cleanupAsync());

@@ -10,7 +10,7 @@ import Text from '../../components/Text.js';
 import ToolButton from '../../components/ToolButton.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { colors, spacing } from '../../styles/tokens.js';
+import { sizes, spacing } from '../../styles/tokens.js';
 
 const FIXED_RATIO_OPTIONS = [
     { value: 1, label: '1:1' },
@@ -22,12 +22,16 @@ const FIXED_RATIO_OPTIONS = [
 /** `editor` is the result of `useImageAdjustments`. */
 export default function AdjustControls({ editor, onNext }) {
     const { getText } = useLocalization();
-    const { isTwoPane, isCompactHeight } = useLayout();
+    const { isLandscape, isCompactHeight, isNarrow } = useLayout();
 
     return (
-        <View style={[styles.panel, isTwoPane && styles.fill]}>
-            <View style={[styles.controls, isTwoPane && styles.fill]}>
-                {isTwoPane && !isCompactHeight && <Text color="textSecondary">{getText('adjustImage.hint')}</Text>}
+        <>
+            <View style={[styles.controls, isLandscape && styles.fill]}>
+                {!isNarrow && !isCompactHeight && (
+                    <Text variant="label" color="textSecondary" align="center">
+                        {getText('adjustImage.hint')}
+                    </Text>
+                )}
                 <SegmentedControl
                     label={getText('adjustImage.cropShape')}
                     options={[{ value: null, label: getText('adjustImage.free') }, ...FIXED_RATIO_OPTIONS]}
@@ -52,13 +56,19 @@ export default function AdjustControls({ editor, onNext }) {
             <Footer>
                 <Button label={getText('common.next')} onPress={onNext} />
             </Footer>
-        </View>
+        </>
     );
 }
 
 const styles = StyleSheet.create({
-    panel: { backgroundColor: colors.surface },
-    fill: { flex: 1 },
-    controls: { gap: spacing.md, paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
+    fill: { flex: 1, justifyContent: 'center' },
+    controls: {
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: sizes.maxFormWidth,
+        gap: spacing.md,
+        paddingVertical: spacing.md,
+        paddingHorizontal: spacing.lg,
+    },
     tools: { flexDirection: 'row' },
 });

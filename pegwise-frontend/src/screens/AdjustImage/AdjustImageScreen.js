@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import AdjustLayout from '../../components/AdjustLayout.js';
 import ErrorState from '../../components/ErrorState.js';
 import LoadingState from '../../components/LoadingState.js';
 import Screen from '../../components/Screen.js';
-import TwoPaneLayout from '../../components/TwoPaneLayout.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { areAdjustmentsEquivalent, DEFAULT_ADJUSTMENTS } from '../../core/image/imageAdjustments.js';
@@ -26,8 +26,8 @@ function AdjustImageForm({ sourceImage }) {
     }
 
     return (
-        <TwoPaneLayout
-            primary={
+        <AdjustLayout
+            editor={
                 <CropEditor
                     sourceImage={sourceImage}
                     adjustments={adjustments}
@@ -35,7 +35,7 @@ function AdjustImageForm({ sourceImage }) {
                     onCropChange={editor.setCropRect}
                 />
             }
-            secondary={<AdjustControls editor={editor} onNext={openGridSetup} />}
+            controls={<AdjustControls editor={editor} onNext={openGridSetup} />}
         />
     );
 }

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dragCropRect, findCropHandle } from '../../core/image/cropRect.js';
 import { getRotatedSize } from '../../core/image/imageAdjustments.js';
 import { useElementSize } from '../../hooks/useElementSize.js';
-import { colors } from '../../styles/tokens.js';
 import CropFrame from './CropFrame.js';
 import OrientedImage from './OrientedImage.js';
 
@@ -59,28 +57,24 @@ function getDisplaySize({ width, height }, editorSize) {
 
 /** Shows the whole image under a crop frame, which is resized by its corners and edges and moved by its middle. */
 export default function CropEditor({ sourceImage, adjustments, ...canvasProps }) {
-    const insets = useSafeAreaInsets();
     const [editorSize, handleLayout] = useElementSize();
     const rotatedSize = getRotatedSize(sourceImage, adjustments.quarterTurnCount);
 
     return (
-        <View style={[styles.background, { paddingBottom: insets.bottom }]}>
-            <View onLayout={handleLayout} style={styles.editor}>
-                {editorSize && (
-                    <CropCanvas
-                        sourceImage={sourceImage}
-                        adjustments={adjustments}
-                        displaySize={getDisplaySize(rotatedSize, editorSize)}
-                        {...canvasProps}
-                    />
-                )}
-            </View>
+        <View onLayout={handleLayout} style={styles.editor}>
+            {editorSize && (
+                <CropCanvas
+                    sourceImage={sourceImage}
+                    adjustments={adjustments}
+                    displaySize={getDisplaySize(rotatedSize, editorSize)}
+                    {...canvasProps}
+                />
+            )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    background: { flex: 1, backgroundColor: colors.surfaceInverse },
     editor: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
     canvas: { position: 'absolute', padding: IMAGE_MARGIN },
 });

@@ -4,10 +4,10 @@ import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../../components/IconButton.js';
 import Touchable from '../../components/Touchable.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { useWindowInsets } from '../../contexts/OverlayContext.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { colors, radii, spacing } from '../../styles/tokens.js';
 import { usePhotoCapture } from './usePhotoCapture.js';
@@ -15,15 +15,19 @@ import { usePhotoCapture } from './usePhotoCapture.js';
 export default function Viewfinder({ onMountError }) {
     const { getText } = useLocalization();
     const { isLandscape } = useLayout();
-    const insets = useSafeAreaInsets();
+    const { left, right, bottom } = useWindowInsets();
     const cameraRef = useRef(null);
     const { capturePhoto, isCapturing } = usePhotoCapture(cameraRef);
     const [isReady, setIsReady] = useState(false);
     const [isFlashOn, setIsFlashOn] = useState(false);
     const [isFrontFacing, setIsFrontFacing] = useState(false);
 
+    const insetStyle = isLandscape
+        ? { marginLeft: -left, marginRight: -right, paddingRight: right }
+        : { paddingBottom: bottom };
+
     return (
-        <View style={[styles.viewfinder, isLandscape && styles.row, !isLandscape && { paddingBottom: insets.bottom }]}>
+        <View style={[styles.viewfinder, isLandscape && styles.row, insetStyle]}>
             <CameraView
                 ref={cameraRef}
                 facing={isFrontFacing ? 'front' : 'back'}

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import PreviewLayout from '../../components/PreviewLayout.js';
+import SaveButton from '../../components/SaveButton.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { useProjectCreation } from '../../hooks/useProjectCreation.js';
 import { resetToRoute } from '../../utilities/resetToRoute.js';
 import BoardCard from './BoardCard.js';
 import GridPreview from './GridPreview.js';
 import GridSizeFields from './GridSizeFields.js';
 import { PRESET_SIZES } from './gridSizes.js';
-import SaveButton from './SaveButton.js';
 import { useBoardDraft } from './useBoardDraft.js';
 import { useGridSize } from './useGridSize.js';
-import { useProjectCreation } from './useProjectCreation.js';
 
 const INITIAL_GRID = { widthCells: PRESET_SIZES.small, heightCells: PRESET_SIZES.small, fitMode: 'fit' };
 

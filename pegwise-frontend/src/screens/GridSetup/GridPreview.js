@@ -14,20 +14,21 @@ const MILLIMETERS_PER_CENTIMETER = 10;
  * The pattern above its size in cells, beads, boards and centimeters. `layout` has the grid and board fields.
  * `children` float over the pattern.
  */
-export default function GridPreview({ pattern, layout, beadCount = null, hasBoardLines, children }) {
+export default function GridPreview({ pattern, layout, beadCountText, hasBoardLines, children }) {
     const { getText } = useLocalization();
-    const { isTwoPane, height } = useLayout();
+    const { isTwoPane, width, height, sidePaneWidth } = useLayout();
     const { widthCells, heightCells, pegPitchMm } = layout;
+    const maxPaneHeight = (width - sidePaneWidth) * Math.max(1, heightCells / widthCells);
     const getCentimeters = (cellCount) => Math.round(cellCount * pegPitchMm) / MILLIMETERS_PER_CENTIMETER;
     const badgeLabels = [
         getText('common.gridSize', { width: widthCells, height: heightCells }),
-        beadCount !== null && getText('common.beadCount', { count: beadCount }),
+        beadCountText,
         getText('common.boardCount', { count: getBoardCount(layout) }),
         getText('gridSetup.finishedSize', { width: getCentimeters(widthCells), height: getCentimeters(heightCells) }),
     ].filter(Boolean);
 
     return (
-        <Card style={[styles.card, isTwoPane && styles.fill]}>
+        <Card style={[styles.card, isTwoPane && { flex: 1, maxHeight: maxPaneHeight }]}>
             <View style={isTwoPane ? styles.fill : { height: Math.round(height * PORTRAIT_HEIGHT_FRACTION) }}>
                 <PatternPreview
                     pattern={pattern}

@@ -43,8 +43,8 @@ function DimensionField({ dimension, field }) {
 
 function CustomSizeFields({ sizeFields }) {
     const { getText } = useLocalization();
-    const { heightCells } = sizeFields.gridSize;
-    const isHeightAtLimit = heightCells === GRID_SIZE_RANGE.max;
+    const { widthCells, heightCells } = sizeFields.gridSize;
+    const isHeightAtLimit = heightCells === GRID_SIZE_RANGE.max && widthCells < GRID_SIZE_RANGE.max;
 
     return (
         <ListCard>

@@ -1,61 +1,22 @@
-import Shapes from 'lucide-react-native/icons/shapes';
 import { useMemo } from 'react';
 import ListCard from '../../components/ListCard.js';
 import Notice from '../../components/Notice.js';
 import PreviewLayout from '../../components/PreviewLayout.js';
-import SegmentedControl from '../../components/SegmentedControl.js';
+import SaveButton from '../../components/SaveButton.js';
 import SwitchRow from '../../components/SwitchRow.js';
 import TaskProgress from '../../components/TaskProgress.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
-import { PRESET_IDS } from '../../core/conversion/presets.js';
 import { countBeads } from '../../core/inventory/countBeads.js';
 import BoardCard from './BoardCard.js';
 import GridPreview from './GridPreview.js';
-import GridSizeFields from './GridSizeFields.js';
 import { isLargeGrid, PRESET_SIZES } from './gridSizes.js';
-import PresetOptions from './PresetOptions.js';
-import SaveButton from './SaveButton.js';
+import StyleAndSizeFields from './StyleAndSizeFields.js';
 import SubjectMaskRow from './SubjectMask/SubjectMaskRow.js';
 import { useBoardDraft } from './useBoardDraft.js';
 import { useConversionDraft } from './useConversionDraft.js';
 import { usePatternSaving } from './usePatternSaving.js';
 import { usePreviewPatterns } from './usePreviewPatterns.js';
-
-const FIT_MODES = ['proportion', 'fit'];
-
-function StyleAndSizeFields({ conversion, board, isFlatArtwork, presetPatterns, colorCount }) {
-    const { getText } = useLocalization();
-    const { draft, sizeFields, selectPreset } = conversion;
-    const { presetId } = draft.conversionOptions;
-
-    return (
-        <>
-            {isFlatArtwork && presetId !== PRESET_IDS.flatArtwork && (
-                <Notice
-                    icon={Shapes}
-                    message={getText('gridSetup.flatSuggestion')}
-                    actionLabel={getText('gridSetup.flatSuggestionAction')}
-                    onAction={() => selectPreset(PRESET_IDS.flatArtwork)}
-                />
-            )}
-            <PresetOptions
-                presetId={presetId}
-                presetPatterns={presetPatterns}
-                colorCount={colorCount}
-                isCoarse={isLargeGrid(draft)}
-                onSelect={selectPreset}
-            />
-            <GridSizeFields sizeFields={sizeFields} board={board} />
-            <SegmentedControl
-                label={getText('gridSetup.fitMode')}
-                options={FIT_MODES.map((value) => ({ value, label: getText(`gridSetup.fitModes.${value}`) }))}
-                value={sizeFields.fitMode}
-                onChange={sizeFields.setFitMode}
-            />
-        </>
-    );
-}
 
 /** `source` is the value of `useGridSource`. */
 export default function ImageGridForm({ source, saveLabel }) {
@@ -79,7 +40,13 @@ export default function ImageGridForm({ source, saveLabel }) {
     return (
         <PreviewLayout
             preview={
-                <GridPreview pattern={preview.visiblePattern} layout={{ ...draft, ...board }} beadCount={beadCount}>
+                <GridPreview
+                    pattern={preview.visiblePattern}
+                    layout={{ ...draft, ...board }}
+                    beadCountText={
+                        pattern ? getText('common.beadCount', { count: beadCount }) : getText('gridSetup.countingBeads')
+                    }
+                >
                     {preview.isPending && (
                         <TaskProgress
                             message={getText('gridSetup.converting')}

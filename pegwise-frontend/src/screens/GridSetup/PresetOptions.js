@@ -43,7 +43,7 @@ export default function PresetOptions({ presetId, presetPatterns, colorCount, is
                         contentFit="cover"
                         style={styles.thumbnail}
                     />
-                    <View>
+                    <View style={styles.texts}>
                         <Text variant="caption" isBold align="center">
                             {getText(`gridSetup.presets.${optionId}`)}
                         </Text>
@@ -59,5 +59,6 @@ export default function PresetOptions({ presetId, presetPatterns, colorCount, is
 
 const styles = StyleSheet.create({
     option: { flexGrow: 1, justifyContent: 'flex-start', gap: spacing.xs, paddingVertical: spacing.xs },
+    texts: { marginHorizontal: -spacing.xs },
     thumbnail: { width: '100%', aspectRatio: 1.5, borderRadius: radii.input, backgroundColor: colors.background },
 });

@@ -2,9 +2,9 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { useProjects } from '../../contexts/ProjectsContext.js';
 import { generateProjectPattern } from '../../core/conversion/generateProjectPattern.js';
+import { useLossConfirmation } from '../../hooks/useLossConfirmation.js';
+import { useProjectCreation } from '../../hooks/useProjectCreation.js';
 import { resetToRoute } from '../../utilities/resetToRoute.js';
-import { useLossConfirmation } from './useLossConfirmation.js';
-import { useProjectCreation } from './useProjectCreation.js';
 
 /**
  * Returns `savePattern()`, which creates or updates the project and opens the next screen. `conversion` comes from

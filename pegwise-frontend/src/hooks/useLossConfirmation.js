@@ -1,19 +1,23 @@
-import { useDialog } from '../../contexts/DialogContext.js';
-import { useLocalization } from '../../contexts/LocalizationContext.js';
-import { countProgress } from '../../core/boards/countProgress.js';
+import { useDialog } from '../contexts/DialogContext.js';
+import { useLocalization } from '../contexts/LocalizationContext.js';
+import { countProgress } from '../core/boards/countProgress.js';
 
-/** Returns `confirmLosses(project, { hasNewCrop })`, which asks first if regenerating the pattern loses anything. */
+/**
+ * Returns `confirmLosses(project, { hasNewCrop, isCartoonReplaced })`, which lists what regenerating the pattern would
+ * lose and resolves to the user's answer. When nothing is lost, it resolves to `true` without a dialog.
+ */
 export function useLossConfirmation() {
     const { getText } = useLocalization();
     const { confirmAction } = useDialog();
 
-    return async function confirmLosses(project, { hasNewCrop }) {
+    return async function confirmLosses(project, { hasNewCrop = false, isCartoonReplaced = false } = {}) {
         const { markedCount } = countProgress(project);
         const lossIds = [
             project.hasManualEdits && 'edits',
             markedCount > 0 && 'progress',
             hasNewCrop && project.conversionOptions.subjectMask && 'mask',
-            hasNewCrop && project.cartoonUri && (project.cartoonJobId ? 'paidCartoon' : 'cartoon'),
+            hasNewCrop && project.cartoonUri && !project.cartoonJobId && 'cartoon',
+            (hasNewCrop || isCartoonReplaced) && project.cartoonJobId && 'paidCartoon',
         ].filter(Boolean);
         if (lossIds.length === 0) {
             return true;

@@ -1,10 +1,10 @@
 import uuid from 'react-native-uuid';
-import { useLocalization } from '../../contexts/LocalizationContext.js';
-import { useProjects } from '../../contexts/ProjectsContext.js';
-import { useSettings } from '../../contexts/SettingsContext.js';
-import { ALL_COLORS_KIT_ID } from '../../core/catalog/kits.js';
-import { createProject } from '../../core/project/createProject.js';
-import { MAX_PROJECT_NAME_LENGTH } from '../../core/project/limits.js';
+import { useLocalization } from '../contexts/LocalizationContext.js';
+import { useProjects } from '../contexts/ProjectsContext.js';
+import { useSettings } from '../contexts/SettingsContext.js';
+import { ALL_COLORS_KIT_ID } from '../core/catalog/kits.js';
+import { createProject } from '../core/project/createProject.js';
+import { MAX_PROJECT_NAME_LENGTH } from '../core/project/limits.js';
 
 /** Returns `saveNewProject(fields, imageUris)`, which fills in the id, a default name and the user's defaults. */
 export function useProjectCreation() {

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import Button from '../../components/Button.js';
-import { useDialog } from '../../contexts/DialogContext.js';
-import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { useDialog } from '../contexts/DialogContext.js';
+import { useLocalization } from '../contexts/LocalizationContext.js';
+import Button from './Button.js';
 
 /** Runs one `onSave` at a time. After a failure, the form keeps its values for another try. */
 export default function SaveButton({ onSave, ...buttonProps }) {
