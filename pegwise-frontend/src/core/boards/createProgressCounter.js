@@ -43,8 +43,8 @@ const MAX_INCREMENTAL_CELL_COUNT = 10_000;
 
 /**
  * Returns a counter that follows `session` for the session's lifetime, so that a mark costs the same at any pattern
- * size. `getBuildProgress()` returns `{ beadCount, markedCount, usedBoardCount, finishedBoardCount }`, where a used board
- * is one with beads, and `beadCounts` and `markedCounts` by board index. It returns a new object after each change.
+ * size. `getBuildProgress()` returns `{ beadCount, markedCount, usedBoardCount, finishedBoardCount }`, where a used
+ * board has beads, and `beadCounts` and `markedCounts` by board index. It returns a new object after each change.
  */
 export function createProgressCounter(session) {
     let countedProject = null;

@@ -64,7 +64,7 @@ export default function BuildBoardScreen() {
         >
             <KeepScreenOn />
             {isFullScreen && <StatusBar hidden />}
-            {/* A board is about square, so a portrait tablet also puts the panel below it and gives it the full width. */}
+            {/* A board is about square, so a portrait tablet also gives it the full width. */}
             <View style={[styles.panes, isLandscape && styles.sideBySidePanes]}>
                 <AppliedInsets isBottomApplied={!isFullScreen && !isLandscape}>
                     <BoardView

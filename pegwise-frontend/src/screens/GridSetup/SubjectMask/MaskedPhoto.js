@@ -1,5 +1,5 @@
-import { AlphaType, ColorType, FilterMode, Group, Image, MipmapMode, Rect, Skia } from '@shopify/react-native-skia';
-import { useMemo } from 'react';
+import { ColorType, FilterMode, Group, Image, MipmapMode, Rect } from '@shopify/react-native-skia';
+import { useSkiaImage } from '../../../hooks/useSkiaImage.js';
 import { colors } from '../../../styles/tokens.js';
 import { GRID_LENGTH } from './strokeGeometry.js';
 
@@ -15,16 +15,7 @@ const CHECKER_PIXELS = {
 };
 const NEAREST_SAMPLING = { filter: FilterMode.Nearest, mipmap: MipmapMode.None };
 
-// The UI thread may still be drawing a replaced image, so it is left to the garbage collector and not disposed.
-function useSkiaImage(pixels, colorType) {
-    return useMemo(() => {
-        const { width, height, data } = pixels;
-        const imageInfo = { width, height, colorType, alphaType: AlphaType.Unpremul };
-        return Skia.Image.MakeImage(imageInfo, Skia.Data.fromBytes(data), data.length / height);
-    }, [pixels, colorType]);
-}
-
-/** Draws the subject of `image` in `bounds`, and its removed background faintly over a checkerboard. The caller clips. */
+/** Draws the subject of `image`, and its background faintly over a checkerboard. The caller clips to `bounds`. */
 export default function MaskedPhoto({ image, subjectMask, bounds }) {
     const photoImage = useSkiaImage(image, ColorType.RGBA_8888);
     const maskImage = useSkiaImage(subjectMask, ColorType.Alpha_8);
