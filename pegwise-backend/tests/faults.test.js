@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { removeExpiredData } from '../src/service/removeExpiredData.js';
 import { startBackend } from './support/startBackend.js';
 import { FACE_PNG } from './support/testImages.js';
 import { waitUntil } from './support/waitUntil.js';
@@ -55,6 +56,16 @@ test('a job succeeds although the database was down when its result was ready', 
     backend.databaseProxy.setAvailable(true);
 
     assert.equal((await backend.waitForJobEnd(jobId)).status, 'succeeded');
+});
+
+test('a worker without a heartbeat for 10 s no longer counts', async (testContext) => {
+    const backend = await startTestBackend(testContext);
+    await backend.addStalledWorker();
+
+    await backend.database.query("UPDATE cartoon_workers SET heartbeat_at = now() - interval '11 seconds'");
+    await removeExpiredData(backend.database);
+
+    assert.equal((await backend.sendRequest('/health')).body.workerCount, 0);
 });
 
 test('the health check answers 503 while the database is down', async (testContext) => {

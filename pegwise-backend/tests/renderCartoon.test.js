@@ -72,6 +72,12 @@ test('applies the EXIF orientation', async () => {
     assert.deepEqual((await renderPixels({ style: 'pixelArt', imageBytes })).size, [256, 512]);
 });
 
+test('a translucent area is not filled with ink', async () => {
+    const { getPixel } = await renderPixels({ imageBytes: await createPlainPng(200, 20, '#E8A45CB0') });
+
+    assert.equal(isDark(getPixel([0.5, 0.5])), false);
+});
+
 test('equal jobs have equal results', async () => {
     assert.deepEqual(await renderJob({ style: 'stainedGlass' }), await renderJob({ style: 'stainedGlass' }));
 });

@@ -1,3 +1,4 @@
+// The app ships separately and has its own copy of these options. tests/appOptions.test.js compares the two.
 export const STYLES = [
     'cute',
     'dreamy',

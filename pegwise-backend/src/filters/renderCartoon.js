@@ -38,20 +38,22 @@ export async function renderCartoon({ imageBytes, parameters }) {
     const { style, tier, detail, outlines, shouldCutOutSubject, gridSize } = parameters;
     const sourceSize = await readImageSize(imageBytes);
     const analysisSize = TIERS[tier].analysisSize * DETAIL_SCALES[detail];
+    const detailScale = analysisSize / TIERS.basic.analysisSize;
     const source = await decodeImage(imageBytes, fitSize(sourceSize, analysisSize));
     const isAlreadyCutOut = source.opacity.data.includes(0);
     const opacity = shouldCutOutSubject && !isAlreadyCutOut ? findSubjectOpacity(source.image) : source.opacity;
     if (!opacity) {
         return { error: 'subjectNotFound' };
     }
-    const image = normalizeLevels(extendVisibleColors(source.image, opacity), opacity);
+    const image = extendVisibleColors(normalizeLevels(source.image, source.opacity), opacity);
     const artwork = STYLE_RENDERERS[style]({
         image,
         opacity,
         importance: computeImportance(image, opacity),
         outputSize: fitSize(sourceSize, TIERS[tier].outputSize),
-        detailScale: analysisSize / TIERS.basic.analysisSize,
-        outlineWeight: OUTLINE_WEIGHTS[outlines],
+        detailScale,
+        // Lines thin out more slowly than shapes do, so that they still cover beads at a large analysis size.
+        outlineWeight: OUTLINE_WEIGHTS[outlines] * Math.sqrt(detailScale),
         gridSize,
     });
     return { resultBytes: await encodePng(artwork) };

@@ -3,13 +3,13 @@ import { mapColors, mapValues } from '../raster/raster.js';
 import { computeFlow, smoothAlongFlow } from './flow.js';
 import { widenLines } from './lines.js';
 
-// OpenCV's median and Canny filters take bytes. These factors and offsets fit each CIELAB channel into one.
-const BYTE_SCALES = [2.2, 2, 1.5];
-const BYTE_OFFSETS = [0, 96, 112];
+// OpenCV's median and Canny filters take bytes. These factors and offsets fit the common CIELAB values into one.
+const BYTE_SCALES = [2.1, 2.2, 1.5];
+const BYTE_OFFSETS = [0, 90, 112];
 const MEDIAN_SIZE = 9;
 const EDGE_SIGMA = 1.8;
-const CANNY = { lowGradient: 34, highGradient: 100, apertureSize: 3 };
-const MIN_CONTOUR_LENGTH = 60;
+const CANNY = { lowGradient: 33, highGradient: 100, apertureSize: 3 };
+const MIN_CONTOUR_LENGTH = 90;
 const MIN_CONTOUR_IMPORTANCE = 10;
 const FLOW_SIGMA = 5;
 const STROKE_SIGMA = 2.5;

@@ -7,7 +7,7 @@ const SILHOUETTE = { roundingSigma: 0.8, softness: 0.1, lineWidth: 3.5 };
 const OPACITY_AT_SIGMA = 0.84;
 
 function findSilhouetteLine({ opacity, outlineWeight }) {
-    const blurredOpacity = blurRaster(opacity, SILHOUETTE.lineWidth * outlineWeight);
+    const blurredOpacity = blurRaster(mapValues(opacity, Math.round), SILHOUETTE.lineWidth * outlineWeight);
     return mapValues(blurredOpacity, (value) => (1 - value) / (1 - OPACITY_AT_SIGMA));
 }
 

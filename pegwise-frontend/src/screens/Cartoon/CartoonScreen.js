@@ -13,13 +13,13 @@ export default function CartoonScreen() {
     const { project } = useOpenProject();
     const { isCreationStep, openPreviousScreen, openNextScreen } = useCartoonNavigation();
     const localCartoon = useLocalCartoon();
-    const canSkip = isCreationStep && !project.cartoonUri;
+    const skipLabel = getText(project.cartoonUri ? 'common.next' : 'cartoon.skip');
 
     return (
         <Screen
             title={getText('cartoon.title')}
             subtitle={isCreationStep ? getText('cartoon.step') : project.name}
-            headerActions={canSkip && <HeaderButton label={getText('cartoon.skip')} onPress={openNextScreen} />}
+            headerActions={isCreationStep && <HeaderButton label={skipLabel} onPress={openNextScreen} />}
             onBack={openPreviousScreen}
         >
             <CartoonContent

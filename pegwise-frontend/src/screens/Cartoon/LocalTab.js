@@ -1,9 +1,9 @@
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import Button from '../../components/Button.js';
 import ListCard from '../../components/ListCard.js';
 import Notice from '../../components/Notice.js';
 import Slider from '../../components/Slider.js';
 import TaskProgress from '../../components/TaskProgress.js';
+import Text from '../../components/Text.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import CartoonLayout from './CartoonLayout.js';
 import CartoonPreview from './CartoonPreview.js';
@@ -15,6 +15,7 @@ const STRENGTH_STEP_PERCENT = 5;
 export default function LocalTab({ tabs, strengthPercent, onStrengthChange, isApplying, onApply, onKeepOriginal }) {
     const { getText } = useLocalization();
     const strength = strengthPercent / 100;
+    const isOriginal = strength === 0;
     const { analysisImage, cartoonUri, pattern, isPending, progress, failedTask } = useLocalPreview(strength);
 
     const preview = (
@@ -22,17 +23,19 @@ export default function LocalTab({ tabs, strengthPercent, onStrengthChange, isAp
             {isPending && <TaskProgress message={getText('cartoon.local.previewing')} progress={progress} />}
         </CartoonPreview>
     );
-    const footer =
-        strength === 0 ? (
-            <Button label={getText('cartoon.local.keepOriginal')} isLoading={isApplying} onPress={onKeepOriginal} />
-        ) : (
+    const footer = (
+        <>
+            <Text variant="caption" color="textSecondary" align="center">
+                {getText('cartoon.local.notice')}
+            </Text>
             <Button
-                label={getText('cartoon.local.apply')}
-                isDisabled={!analysisImage}
+                label={getText(isOriginal ? 'cartoon.local.keepOriginal' : 'cartoon.local.apply')}
+                isDisabled={!isOriginal && !analysisImage}
                 isLoading={isApplying}
-                onPress={() => onApply({ strength, analysisImage })}
+                onPress={isOriginal ? onKeepOriginal : () => onApply({ strength, analysisImage })}
             />
-        );
+        </>
+    );
 
     return (
         <CartoonLayout tabs={tabs} preview={preview} isPreviewInline footer={footer}>
@@ -48,14 +51,13 @@ export default function LocalTab({ tabs, strengthPercent, onStrengthChange, isAp
                 <Slider
                     label={getText('cartoon.local.strength')}
                     value={strengthPercent}
-                    valueText={strength === 0 ? getText('cartoon.local.original') : `${strengthPercent}%`}
+                    valueText={isOriginal ? getText('cartoon.local.original') : `${strengthPercent}%`}
                     min={0}
                     max={100}
                     step={STRENGTH_STEP_PERCENT}
                     onChange={onStrengthChange}
                 />
             </ListCard>
-            <Notice icon={Smartphone} message={getText('cartoon.local.notice')} />
         </CartoonLayout>
     );
 }

@@ -18,7 +18,7 @@ function getSettings(strength) {
         colorCount: Math.round(interpolate(28, 11)),
         saturation: interpolate(1.05, 1.5),
         exposure: interpolate(1.1, 1.45),
-        minDarkness: interpolate(0.09, 0.03),
+        minDarkness: interpolate(0.08, 0.027),
         opacity: Math.min(strength / OPAQUE_STRENGTH, 1),
     };
 }

@@ -10,7 +10,15 @@ const UNKNOWN_FILL = -1;
 const FULL_OUTLINE_RATIO = 1.6;
 const OUTLINE_OPACITY = 0.72;
 const WHITE_LUMA = 255;
+const FULL_SHADE_DEPTH = 100;
 const ALPHA_MASK = 0xff000000;
+
+/** Turns a shaded yellow, which would match an olive bead, toward brown. */
+function warmShadedYellow([red, green, blue]) {
+    const yellowness = Math.max(Math.min(green - (red + blue) / 2, red - green), 0);
+    const shift = yellowness * Math.min((WHITE_LUMA - red) / FULL_SHADE_DEPTH, 1);
+    return [red + shift / 2, green - shift / 2, blue];
+}
 
 /** `exposure` is the gain on black, and falls to 1 on white. */
 function gradeColor(color, { saturation, exposure }) {
@@ -20,7 +28,7 @@ function gradeColor(color, { saturation, exposure }) {
 }
 
 function createFillLookup(flatColors, settings) {
-    const fills = flatColors.map((color) => gradeColor(color, settings));
+    const fills = flatColors.map((color) => gradeColor(warmShadedYellow(color), settings));
     const cache = new Int32Array(FILL_CACHE_SIZE).fill(UNKNOWN_FILL);
     return function getFill(red, green, blue) {
         const key = ((red >> 2) << 12) | ((green >> 2) << 6) | (blue >> 2);
