@@ -7,11 +7,23 @@ export function createMemoryFileStore({ rootUri = 'file:///', files = new Map() 
         files.set(uri, new Uint8Array(bytes));
     }
 
-    async function readBytes(uri) {
+    function getStoredBytes(uri) {
         if (!files.has(uri)) {
             throw new Error(`uri must be an existing file, received ${uri}`);
         }
-        return files.get(uri).slice();
+        return files.get(uri);
+    }
+
+    async function readBytes(uri) {
+        return getStoredBytes(uri).slice();
+    }
+
+    function appendBytes(uri, bytes) {
+        const storedBytes = getStoredBytes(uri);
+        const joinedBytes = new Uint8Array(storedBytes.length + bytes.length);
+        joinedBytes.set(storedBytes);
+        joinedBytes.set(bytes, storedBytes.length);
+        files.set(uri, joinedBytes);
     }
 
     function listDescendants(directoryUri) {
@@ -27,6 +39,7 @@ export function createMemoryFileStore({ rootUri = 'file:///', files = new Map() 
         cacheDirectoryUri: `${rootUri}cache/`,
 
         writeBytes,
+        appendBytes,
         writeText: (uri, text) => writeBytes(uri, new TextEncoder().encode(text)),
         writeBase64: (uri, base64) =>
             writeBytes(
