@@ -18,6 +18,7 @@ import BuildScreen from './src/screens/Build/BuildScreen.js';
 import BuildBoardScreen from './src/screens/BuildBoard/BuildBoardScreen.js';
 import CameraScreen from './src/screens/Camera/CameraScreen.js';
 import CartoonScreen from './src/screens/Cartoon/CartoonScreen.js';
+import ChartImportScreen from './src/screens/ChartImport/ChartImportScreen.js';
 import ColorsScreen from './src/screens/Colors/ColorsScreen.js';
 import CompareScreen from './src/screens/Compare/CompareScreen.js';
 import EditorScreen from './src/screens/Editor/EditorScreen.js';
@@ -57,6 +58,7 @@ function RootStack() {
                 <Stack.Screen name="PointHistory" component={PointHistoryScreen} />
                 <Stack.Screen name="NewSource" component={NewSourceScreen} />
                 <Stack.Screen name="Camera" component={CameraScreen} />
+                <Stack.Screen name="ChartImport" component={ChartImportScreen} />
             </Stack.Group>
             <Stack.Group screenLayout={renderProjectRoute}>
                 <Stack.Screen name="Colors" component={ColorsScreen} />

@@ -1,6 +1,5 @@
-import { clampNumber } from '../math/clampNumber.js';
-import { GRID_SIZE_RANGE } from '../project/limits.js';
 import { createScheduler } from '../scheduling/createScheduler.js';
+import { roundCellCount } from './gridEditing.js';
 import { invertHomography, projectPoint } from './homography.js';
 import { fitLattice } from './lattice/fitLattice.js';
 import { getQuadrilateralSize } from './quadrilateral.js';
@@ -13,6 +12,5 @@ export async function estimateCellCounts(image, cornerPoints, { signal, onProgre
     }
     const toCells = invertHomography(lattice.homography);
     const { width, height } = getQuadrilateralSize(cornerPoints.map(({ x, y }) => projectPoint(toCells, x, y)));
-    const roundCount = (count) => clampNumber(Math.round(count), GRID_SIZE_RANGE.min, GRID_SIZE_RANGE.max);
-    return { columnCount: roundCount(width), rowCount: roundCount(height) };
+    return { columnCount: roundCellCount(width), rowCount: roundCellCount(height) };
 }

@@ -1,7 +1,9 @@
 // A homography is a 3 × 3 matrix in row-major order. It maps one plane to another in perspective.
+// The worklets also run on the UI thread, while a corner of the grid is dragged.
 
 /** Returns the point to which `homography` maps (`x`, `y`). */
 export function projectPoint(homography, x, y) {
+    'worklet';
     const depth = homography[6] * x + homography[7] * y + homography[8];
     return {
         x: (homography[0] * x + homography[1] * y + homography[2]) / depth,
@@ -21,6 +23,7 @@ export function projectRectangle(homography, { left, top, right, bottom }) {
 
 /** Returns the homography that applies `inner`, then `outer`. */
 export function composeHomographies(outer, inner) {
+    'worklet';
     return outer.map((_, index) => {
         const column = index % 3;
         const rowOffset = index - column;
@@ -47,6 +50,7 @@ export function invertHomography(homography) {
 
 /** Returns the homography that scales each axis, then translates. */
 export function createScaleHomography({ scaleX = 1, scaleY = 1, offsetX = 0, offsetY = 0 }) {
+    'worklet';
     return [scaleX, 0, offsetX, 0, scaleY, offsetY, 0, 0, 1];
 }
 
@@ -60,6 +64,7 @@ export function swapInputAxes(homography) {
  * The square-to-quadrilateral formula is from Heckbert, "Fundamentals of Texture Mapping and Image Warping" (1989).
  */
 export function createGridHomography({ columnCount, rowCount, cornerPoints }) {
+    'worklet';
     const [topLeft, topRight, bottomRight, bottomLeft] = cornerPoints;
     const rightSide = { x: topRight.x - bottomRight.x, y: topRight.y - bottomRight.y };
     const bottomSide = { x: bottomLeft.x - bottomRight.x, y: bottomLeft.y - bottomRight.y };

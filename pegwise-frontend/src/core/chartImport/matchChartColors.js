@@ -1,15 +1,17 @@
 import { createColorMatcher } from '../color/createColorMatcher.js';
-import { mapCellValues } from '../conversion/mapCellValues.js';
-import { removeUnusedColors } from '../conversion/removeUnusedColors.js';
-import { simplifyPattern } from '../conversion/simplifyPattern.js';
-import { EMPTY_CELL } from '../project/cellValue.js';
 
-/** Returns the pattern in which each color of `reading`, from `readChartColors`, is the nearest of `candidateColors`. */
-export async function matchChartColors(reading, { candidateColors, shouldMergeIsolatedCells = false, signal }) {
+/**
+ * Returns the bead of each of `chartColors`: the nearest of `candidateColors`, unless `corrections` maps that chart color
+ * to another bead, or to `null` for an empty cell. A corrected bead of another brand becomes its nearest candidate.
+ */
+export function matchChartColors(chartColors, candidateColors, corrections = new Map()) {
     const matcher = createColorMatcher(candidateColors);
-    const valueMap = [EMPTY_CELL, ...reading.chartColors.map((color) => matcher.findNearestIndexByRgb(color) + 1)];
-    const cells = mapCellValues(reading.cells, valueMap);
-    const pattern = removeUnusedColors({ ...reading, cells, palette: candidateColors });
-    const canMerge = shouldMergeIsolatedCells && pattern.palette.length > 1;
-    return canMerge ? simplifyPattern(pattern, { shouldMergeIsolatedCells, signal }) : pattern;
+    return chartColors.map((chartColor) => {
+        if (!corrections.has(chartColor)) {
+            return candidateColors[matcher.findNearestIndexByRgb(chartColor)];
+        }
+        const color = corrections.get(chartColor);
+        const isUsable = color === null || color.brandId === candidateColors[0].brandId;
+        return isUsable ? color : candidateColors[matcher.findNearestIndex(color.lab)];
+    });
 }

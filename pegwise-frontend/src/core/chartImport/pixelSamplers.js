@@ -1,9 +1,13 @@
 import { NO_COLOR } from '../conversion/sampling/colorGrid.js';
+import { containsPoint } from '../math/rectangle.js';
+import { projectPoint } from './homography.js';
 
 const MIN_OPAQUE_ALPHA = 128;
 
-export function containsPoint({ width, height }, { x, y }) {
-    return x >= 0 && y >= 0 && x < width && y < height;
+/** Returns `(x, y) => boolean`: whether the projected point lies inside `image`. */
+export function createBoundsTest({ width, height }, homography) {
+    const bounds = { x: 0, y: 0, width, height };
+    return (x, y) => containsPoint(bounds, projectPoint(homography, x, y));
 }
 
 /** Returns `(x, y) => offset`: the byte offset in `image.data` of the pixel nearest to the projected point. */

@@ -23,6 +23,7 @@ export function getQuadrilateralSize([topLeft, topRight, bottomRight, bottomLeft
 
 /** Returns whether the outline turns clockwise at every corner. Only such an outline is a rectangle in perspective. */
 export function isConvexQuadrilateral(cornerPoints) {
+    'worklet';
     return cornerPoints.every((point, index) => {
         const previous = cornerPoints[(index + 3) % 4];
         const next = cornerPoints[(index + 1) % 4];

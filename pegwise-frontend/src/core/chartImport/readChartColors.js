@@ -10,8 +10,8 @@ import { estimateNoiseRadius } from './cells/estimateNoiseRadius.js';
 import { findDoubtfulCells } from './cells/findDoubtfulCells.js';
 import { sampleCellColors } from './cells/sampleCellColors.js';
 import { selectSamplePoints } from './cells/selectSamplePoints.js';
-import { createGridHomography, projectPoint } from './homography.js';
-import { containsPoint, createColorSampler, createLumaSampler } from './pixelSamplers.js';
+import { createGridHomography } from './homography.js';
+import { createBoundsTest, createColorSampler, createLumaSampler } from './pixelSamplers.js';
 import { getQuadrilateralSize, isConvexQuadrilateral } from './quadrilateral.js';
 
 const gridSchema = z.object({
@@ -30,7 +30,7 @@ function createChartView(image, grid) {
         widthCells: grid.columnCount,
         heightCells: grid.rowCount,
         pitch: Math.min(width / grid.columnCount, height / grid.rowCount),
-        isInsideImage: ({ x, y }) => containsPoint(image, projectPoint(homography, x, y)),
+        isInsideImage: createBoundsTest(image, homography),
         sampleColor: createColorSampler(image, homography),
         sampleLuma: createLumaSampler(image, homography),
     };

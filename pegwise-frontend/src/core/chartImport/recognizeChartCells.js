@@ -1,3 +1,4 @@
+import { createChartPattern } from './createChartPattern.js';
 import { matchChartColors } from './matchChartColors.js';
 import { readChartColors } from './readChartColors.js';
 
@@ -8,5 +9,6 @@ import { readChartColors } from './readChartColors.js';
 export async function recognizeChartCells(image, grid, options) {
     const { candidateColors, shouldMergeIsolatedCells, signal, onProgress } = options;
     const reading = await readChartColors(image, grid, { signal, onProgress });
-    return matchChartColors(reading, { candidateColors, shouldMergeIsolatedCells, signal });
+    const beadColors = matchChartColors(reading.chartColors, candidateColors);
+    return createChartPattern(reading, beadColors, { shouldMergeIsolatedCells, signal });
 }

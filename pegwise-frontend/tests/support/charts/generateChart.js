@@ -1,8 +1,8 @@
 import sharp from 'sharp';
+import { readPixels } from '../../../../dev/benchmarks/loadImages.js';
 import { getRectangleCorners } from '../../../src/core/chartImport/quadrilateral.js';
 import { convertHexToLab } from '../../../src/core/color/convertHexToLab.js';
 import { createChartMarkup } from './createChartMarkup.js';
-import { readPixels } from './distortChart.js';
 
 export const CHART_COLORS = Object.entries({
     H7: '#1B1B1E',
@@ -56,7 +56,7 @@ function createCellColors({ columnCount, rowCount, colors, figureRadius }) {
 
 /**
  * Draws a chart, and returns `{ image, grid, cellHexes }`: its pixels, its true grid, and each cell's color or `null`.
- * `styleOverrides` replaces fields of `DEFAULT_STYLE`, and may add `rulerColor`.
+ * `styleOverrides` replaces fields of `DEFAULT_STYLE`, and may add `rulerColor`, and `cellColors` to replace the figure.
  */
 export async function generateChart(styleOverrides = {}) {
     const style = { ...DEFAULT_STYLE, ...styleOverrides };
@@ -67,7 +67,7 @@ export async function generateChart(styleOverrides = {}) {
     const bottom = top + rowCount * pitch;
     const width = Math.round(right + (legendPosition === 'side' ? 9.4 : 1.7) * pitch);
     const height = Math.round(bottom + (legendPosition === 'below' ? 8.3 : 1.4) * pitch);
-    const cellColors = createCellColors(style);
+    const cellColors = style.cellColors ?? createCellColors(style);
     const markup =
         `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">` +
         `<rect width="${width}" height="${height}" fill="${pageColor}"/>` +
@@ -77,4 +77,13 @@ export async function generateChart(styleOverrides = {}) {
         grid: { columnCount, rowCount, cornerPoints: getRectangleCorners({ left, top, right, bottom }) },
         cellHexes: cellColors.map((color) => color?.hex ?? null),
     };
+}
+
+/** Returns the PNG bytes of a chart's image. */
+export async function encodeChart({ image: { width, height, data } }) {
+    return new Uint8Array(
+        await sharp(Buffer.from(data), { raw: { width, height, channels: 4 } })
+            .png()
+            .toBuffer(),
+    );
 }

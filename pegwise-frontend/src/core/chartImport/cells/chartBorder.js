@@ -24,6 +24,6 @@ export function listBorderIndices(view) {
 export function samplePageColors(view) {
     return listBorderCells(view, 1)
         .map(({ x, y }) => ({ x: x + PAGE_SAMPLE_OFFSET, y: y + PAGE_SAMPLE_OFFSET }))
-        .filter(view.isInsideImage)
+        .filter(({ x, y }) => view.isInsideImage(x, y))
         .map(({ x, y }) => view.sampleColor(x, y));
 }

@@ -1,5 +1,5 @@
-import { projectPoint, swapInputAxes } from '../homography.js';
-import { containsPoint, createLumaSampler } from '../pixelSamplers.js';
+import { swapInputAxes } from '../homography.js';
+import { createBoundsTest, createLumaSampler } from '../pixelSamplers.js';
 import { getQuantile, listIndices } from '../statistics.js';
 import { isFlatPatch, isRoundFigure, isSameFigure, isStripedPatch, samplePatch } from './cellPatch.js';
 import { createSideMeter } from './createSideMeter.js';
@@ -42,13 +42,6 @@ function memoizeByCell({ columnCount }, compute) {
         }
         return value;
     };
-}
-
-function isInsideImage(image, homography, column, row) {
-    return (
-        containsPoint(image, projectPoint(homography, column + MAX_OVERHANG, row + MAX_OVERHANG)) &&
-        containsPoint(image, projectPoint(homography, column + 1 - MAX_OVERHANG, row + 1 - MAX_OVERHANG))
-    );
 }
 
 /** Returns `(column, row) => { verticalCount, horizontalCount }`: the numbers of sides that have a straight edge. */
@@ -95,11 +88,15 @@ function classifyInterior(getPatch, column, row) {
 /** Returns `(column, row) => kind`, with the kinds of `CELL_KINDS`. Each cell is examined once, on demand. */
 export function createCellClassifier(image, lattice) {
     const view = { sampleLuma: createLumaSampler(image, lattice.homography), pitch: lattice.pitch };
+    const isInsideImage = createBoundsTest(image, lattice.homography);
     const countSides = createSideCounter(image, lattice);
     const getPatch = memoizeByCell(lattice, (column, row) => samplePatch(view, column, row));
 
     return memoizeByCell(lattice, (column, row) => {
-        if (!isInsideImage(image, lattice.homography, column, row)) {
+        if (
+            !isInsideImage(column + MAX_OVERHANG, row + MAX_OVERHANG) ||
+            !isInsideImage(column + 1 - MAX_OVERHANG, row + 1 - MAX_OVERHANG)
+        ) {
             return CELL_KINDS.outsideImage;
         }
         const { verticalCount, horizontalCount } = countSides(column, row);

@@ -1,0 +1,117 @@
+import { readFileSync } from 'node:fs';
+import { parseDesignPattern } from '../../../pegwise-frontend/src/core/gallery/parseDesignPattern.js';
+import { photographChart } from '../../../pegwise-frontend/tests/support/charts/distortChart.js';
+import { encodeChart, generateChart } from '../../../pegwise-frontend/tests/support/charts/generateChart.js';
+
+const PATTERNS_URL = new URL('../../../pegwise-frontend/assets/gallery/patterns.json', import.meta.url);
+const route = { name: 'ChartImport' };
+
+async function createPrintoutPhoto() {
+    const { widthCells, heightCells, cells, palette } = parseDesignPattern(JSON.parse(readFileSync(PATTERNS_URL)).fox);
+    const chart = await generateChart({
+        columnCount: widthCells,
+        rowCount: heightCells,
+        cellColors: Array.from(cells, (cellValue) => palette[cellValue - 1] ?? null),
+        colors: palette,
+        pitch: 26,
+        codeHeight: 0.3,
+        boldLineInterval: 5,
+        rulerStyle: 'full',
+        legendPosition: 'below',
+    });
+    return photographChart(chart);
+}
+
+async function pickChart({ pickFile }, chart) {
+    await pickFile('chartImport.source.file.title', await encodeChart(chart), 'Autumn fox.png');
+}
+
+async function openPrintout(app) {
+    await pickChart(app, await createPrintoutPhoto());
+    await app.waitForText('chartImport.align.status.found.title');
+}
+
+async function openBlankPage(app) {
+    await pickChart(app, await generateChart({ figureRadius: 0, lineStyle: 'none' }));
+    await app.waitForText('chartImport.align.status.notFound.title');
+}
+
+async function openReview({ pressButton, waitForText }) {
+    await pressButton('common.next');
+    await waitForText('chartImport.review.verify');
+}
+
+async function reviewPrintout(app) {
+    await openPrintout(app);
+    await openReview(app);
+}
+
+async function dragCorner({ page, getText }) {
+    const handle = page.getByRole('button', { name: getText('chartImport.align.corners.bottomRight') });
+    const { x, y, width, height } = await handle.boundingBox();
+    await page.mouse.move(x + width / 2, y + height / 2);
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2 - 6, y + height / 2 - 6, { steps: 4 });
+}
+
+function createScenario(name, ...steps) {
+    async function runSteps(app) {
+        for (const runStep of steps) {
+            await runStep(app);
+        }
+    }
+    return { name: `chart-${name}`, route, runSteps };
+}
+
+function replaceDecoder(page, isFailing) {
+    return page.evaluate((shouldReject) => {
+        globalThis.preview.services.imageDecoder.decodeImage = () =>
+            shouldReject ? Promise.reject(new Error('The image is unreadable')) : new Promise(() => {});
+    }, isFailing);
+}
+
+async function pickPlainChart(app) {
+    await pickChart(app, await generateChart());
+}
+
+export const scenarios = [
+    createScenario('source'),
+    {
+        ...createScenario(
+            'opening',
+            ({ page }) => replaceDecoder(page, false),
+            pickPlainChart,
+            ({ waitForText }) => waitForText('chartImport.opening'),
+        ),
+        isTransient: true,
+    },
+    createScenario(
+        'error',
+        ({ page }) => replaceDecoder(page, true),
+        pickPlainChart,
+        ({ waitForText }) => waitForText('chartImport.errorTitle'),
+    ),
+    createScenario('align', openPrintout),
+    { ...createScenario('magnifier', openPrintout, dragCorner), isTransient: true },
+    createScenario('invalid-count', openPrintout, ({ page, getText }) =>
+        page.getByRole('textbox', { name: getText('chartImport.align.columnCount.label') }).fill('601'),
+    ),
+    createScenario('no-grid', async (app) => {
+        await app.pickFile('chartImport.source.file.title', await app.loadImage('photos/dog.png'), 'Dog.png');
+        await app.waitForText('chartImport.align.status.notFound.title');
+    }),
+    createScenario('review', reviewPrintout),
+    createScenario('doubtful-cells', openPrintout, dragCorner, ({ page }) => page.mouse.up(), openReview),
+    createScenario('original', reviewPrintout, ({ page, getText }) =>
+        page.getByRole('radio', { name: getText('chartImport.review.views.chart') }).click(),
+    ),
+    createScenario('change-color', reviewPrintout, ({ page, getText }) =>
+        page
+            .getByRole('button', { name: new RegExp(getText('common.beadCount', { count: 2 }).replace('2', '\\d+')) })
+            .first()
+            .click(),
+    ),
+    createScenario('no-beads', openBlankPage, openReview, ({ page, getText }) =>
+        page.getByText(getText('chartImport.review.adjustGrid')).scrollIntoViewIfNeeded(),
+    ),
+];

@@ -1,0 +1,58 @@
+import { useCallback, useMemo, useState } from 'react';
+import { detectChartGrid } from '../../../core/chartImport/detectChartGrid.js';
+import { estimateCellCounts } from '../../../core/chartImport/estimateCellCounts.js';
+import { createManualGrid } from '../../../core/chartImport/gridEditing.js';
+import { useAsyncTask } from '../../../hooks/useAsyncTask.js';
+
+function getStatus({ edit, detection, counting }) {
+    if (edit) {
+        return edit.shouldCount && !counting.isPending && !counting.value ? 'notCounted' : 'manual';
+    }
+    if (detection.isPending) {
+        return 'detecting';
+    }
+    return detection.value ? 'found' : 'notFound';
+}
+
+/**
+ * Holds the grid over `image`: first the detected one, then the user's changes to it. `grid` is `null` until `image` is
+ * decoded and examined. Moving a corner counts the cells again, and a count that the user sets stays as it is.
+ */
+export function useChartGrid(image) {
+    const [edit, setEdit] = useState(null);
+    const [isDetectionCancelled, setIsDetectionCancelled] = useState(false);
+
+    const detectGrid = useCallback((options) => detectChartGrid(image, options), [image]);
+    const detection = useAsyncTask(image && !isDetectionCancelled ? detectGrid : null);
+    const countCells = useCallback(
+        (options) => estimateCellCounts(image, edit.grid.cornerPoints, options),
+        [image, edit],
+    );
+    const counting = useAsyncTask(edit?.shouldCount ? countCells : null);
+    const estimatedCounts = edit?.shouldCount && !counting.isPending ? counting.value : null;
+
+    const grid = useMemo(() => {
+        if (edit) {
+            return { ...edit.grid, ...estimatedCounts };
+        }
+        return image && !detection.isPending ? (detection.value ?? createManualGrid(image)) : null;
+    }, [image, edit, estimatedCounts, detection.isPending, detection.value]);
+
+    return {
+        grid,
+        status: getStatus({ edit, detection, counting }),
+        detection,
+        counting,
+        canReset: edit !== null,
+        setCornerPoints: (cornerPoints) => setEdit({ grid: { ...grid, cornerPoints }, shouldCount: true }),
+        setCounts: (counts) => setEdit({ grid: { ...grid, ...counts }, shouldCount: false }),
+        cancelDetection() {
+            setIsDetectionCancelled(true);
+            setEdit({ grid: createManualGrid(image), shouldCount: false });
+        },
+        resetGrid() {
+            setIsDetectionCancelled(false);
+            setEdit(null);
+        },
+    };
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import HeaderButton from '../../components/HeaderButton.js';
+import Screen from '../../components/Screen.js';
+import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { SOURCE_IMAGE_LIMITS } from '../../core/image/imageLimits.js';
+import { useDecodedImage } from '../../hooks/useDecodedImage.js';
+import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import AlignStep from './Align/AlignStep.js';
+import { useChartGrid } from './Align/useChartGrid.js';
+import ReviewStep from './Review/ReviewStep.js';
+import { useChartPattern } from './Review/useChartPattern.js';
+
+/** The two steps for one chart. Their state lives here, so that going back and forth loses nothing. */
+export default function ChartSteps({ imageFile, onBack }) {
+    const { getText } = useLocalization();
+    const decoding = useDecodedImage(imageFile.uri, SOURCE_IMAGE_LIMITS.maxDimension);
+    const gridEditor = useChartGrid(decoding.image);
+    const [confirmedGrid, setConfirmedGrid] = useState(null);
+    const recognition = useChartPattern(decoding.image, confirmedGrid);
+    const handleBack = confirmedGrid ? () => setConfirmedGrid(null) : onBack;
+    useHardwareBack(handleBack);
+
+    if (confirmedGrid) {
+        return (
+            <Screen
+                title={getText('chartImport.review.title')}
+                subtitle={getText('chartImport.step', { number: 2 })}
+                onBack={handleBack}
+            >
+                <ReviewStep
+                    imageFile={imageFile}
+                    image={decoding.image}
+                    grid={confirmedGrid}
+                    recognition={recognition}
+                    onBack={handleBack}
+                />
+            </Screen>
+        );
+    }
+    return (
+        <Screen
+            title={getText('chartImport.align.title')}
+            subtitle={getText('chartImport.step', { number: 1 })}
+            headerActions={
+                gridEditor.canReset && <HeaderButton label={getText('common.reset')} onPress={gridEditor.resetGrid} />
+            }
+            onBack={handleBack}
+        >
+            <AlignStep decoding={decoding} gridEditor={gridEditor} onNext={() => setConfirmedGrid(gridEditor.grid)} />
+        </Screen>
+    );
+}

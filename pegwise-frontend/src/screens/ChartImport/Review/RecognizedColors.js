@@ -1,0 +1,109 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import CardList from '../../../components/CardList.js';
+import ColorSummary from '../../../components/ColorSummary.js';
+import EmptyState from '../../../components/EmptyState.js';
+import Text from '../../../components/Text.js';
+import Touchable from '../../../components/Touchable.js';
+import { useLocalization } from '../../../contexts/LocalizationContext.js';
+import { useSnackbar } from '../../../contexts/SnackbarContext.js';
+import { countBeads } from '../../../core/inventory/countBeads.js';
+import { sortMaterials } from '../../../core/inventory/sortMaterials.js';
+import { colors, sizes, spacing } from '../../../styles/tokens.js';
+import { formatBeadTotals } from '../../../utilities/formatBeadTotals.js';
+import CorrectColorSheet from './CorrectColorSheet.js';
+
+function ColorRow({ color, beadCount, onPress }) {
+    const { getText } = useLocalization();
+
+    return (
+        <Touchable onPress={onPress} style={styles.row}>
+            <ColorSummary color={color} detail={getText('common.beadCount', { count: beadCount })} />
+            <ChevronRight size={sizes.icon} color={colors.textSecondary} />
+        </Touchable>
+    );
+}
+
+function ListHeader({ materials }) {
+    const { getText } = useLocalization();
+    const beadCounts = materials.map(({ beadCount }) => beadCount);
+
+    return (
+        <View style={styles.header}>
+            <Text variant="label" isBold>
+                {formatBeadTotals(beadCounts, getText)}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+                {getText('chartImport.review.listHint')}
+            </Text>
+        </View>
+    );
+}
+
+/** The list of the recognized colors, which scrolls together with `children` above it. */
+export default function RecognizedColors({ recognition, onAdjustGrid, children }) {
+    const { getText } = useLocalization();
+    const { showSnackbar } = useSnackbar();
+    const { pattern, replaceColor } = recognition;
+    const materials = useMemo(() => sortMaterials(countBeads(pattern), 'count'), [pattern]);
+    const [selectedMaterial, setSelectedMaterial] = useState(null);
+    const dismissSnackbarRef = useRef(null);
+
+    // Undo has no effect once this step is closed.
+    useEffect(() => () => dismissSnackbarRef.current?.(), []);
+
+    function handleReplace(toColor) {
+        const fromColor = selectedMaterial.color;
+        const codes = { fromCode: fromColor.code, toCode: toColor?.code };
+        const undoReplacement = replaceColor(fromColor, toColor);
+        setSelectedMaterial(null);
+        dismissSnackbarRef.current = showSnackbar({
+            message: getText(toColor ? 'chartImport.color.changed' : 'chartImport.color.emptied', codes),
+            actionLabel: getText('common.undo'),
+            onAction: undoReplacement,
+        });
+    }
+
+    return (
+        <>
+            <CardList
+                items={materials}
+                getItemKey={({ color }) => color.code}
+                renderRow={(material) => <ColorRow {...material} onPress={() => setSelectedMaterial(material)} />}
+                header={children}
+                cardHeader={materials.length > 0 && <ListHeader materials={materials} />}
+                emptyContent={
+                    <EmptyState
+                        icon={ScanLine}
+                        title={getText('chartImport.review.emptyTitle')}
+                        message={getText('chartImport.review.emptyMessage')}
+                        actionLabel={getText('chartImport.review.adjustGrid')}
+                        onAction={onAdjustGrid}
+                    />
+                }
+            />
+            {selectedMaterial && (
+                <CorrectColorSheet
+                    material={selectedMaterial}
+                    palette={pattern.palette}
+                    onReplace={handleReplace}
+                    onClose={() => setSelectedMaterial(null)}
+                />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: spacing.md,
+        paddingVertical: spacing.md,
+    },
+    row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
+});
