@@ -13,6 +13,7 @@ export default function getConfig({ projectRoot }) {
         platforms: [...config.platforms, 'web'],
         ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
         android: { ...config.android, package: `${config.android.package}.dev` },
+        plugins: config.plugins.filter((plugin) => plugin !== './plugins/withoutLocalNetworkAccess.cjs'),
         web: { output: 'single', favicon: config.icon },
     };
 }

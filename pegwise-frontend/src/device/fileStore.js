@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 function prepareFile(uri) {
     const file = new File(uri);
@@ -27,6 +27,16 @@ export const fileStore = {
 
     deleteFile: (uri) => deleteEntry(new File(uri)),
     deleteDirectory: (uri) => deleteEntry(new Directory(uri)),
+
+    /** The file must exist. A handle throws on a full disk, where `write` with `append` crashes the app on iOS. */
+    appendBytes(uri, bytes) {
+        const handle = new File(uri).open(FileMode.Append);
+        try {
+            handle.writeBytes(bytes);
+        } finally {
+            handle.close();
+        }
+    },
 
     async copyFile(sourceUri, destinationUri) {
         await new File(sourceUri).copy(prepareFile(destinationUri), { overwrite: true });

@@ -31,5 +31,7 @@ export async function manipulateImage(uri, { maxDecodeDimension, actions = [], f
         return await renderSource(reducedImage, actions, format);
     } finally {
         reducedImage.release();
+        // `loadAsync` always caches on disk, which would keep a copy of the photo after its project is deleted.
+        await Image.clearDiskCache();
     }
 }

@@ -4,7 +4,7 @@ import { clampNumber } from '../../core/math/clampNumber.js';
 /** The side of each square preset: one, four and nine midi boards. */
 export const PRESET_SIZES = { small: 29, medium: 58, large: 87 };
 
-// Above this, a conversion takes about a second on a phone.
+// A larger grid gets a coarse preview first.
 const MAX_SMALL_CELL_COUNT = 120 * 120;
 
 /** Returns the largest grid for `image` that fits in `presetSize` x `presetSize`, and so on the preset's boards. */

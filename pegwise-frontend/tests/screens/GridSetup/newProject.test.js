@@ -159,6 +159,15 @@ describe('style', () => {
         expect(screen.getByRole('radio', { name: 'Easy to build' })).toBeChecked();
     });
 
+    test('a gallery design starts with "Flat artwork"', async () => {
+        await renderApp({ route: { name: 'Gallery' } });
+
+        await pressButton('Fox');
+        await continueToGridSetup();
+
+        expect(screen.getByRole('radio', { name: 'Flat artwork' })).toBeChecked();
+    });
+
     test('flat artwork gets a suggestion that selects its preset', async () => {
         await openGridSetup({ imageBytes: discBytes });
 

@@ -8,7 +8,7 @@ import {
     selectOption,
     waitForPreview,
 } from '../../support/creationFlow.js';
-import { pressButton } from '../../support/interactions.js';
+import { pressButton, selectMenuItem } from '../../support/interactions.js';
 import { renderApp } from '../../support/renderApp.js';
 
 const ROWS = ['1122', '1122', '3344'];
@@ -69,6 +69,19 @@ test('changing only the board keeps edits and progress', async () => {
     const project = await saveGridSetup(app, 'Apply');
 
     expect([project.pegPitchMm, formatPatternRows(project), project.progress[4]]).toEqual([2.8, ROWS, 1]);
+});
+
+test('a sample can be cropped and remade', async () => {
+    const app = await renderApp();
+    await pressButton('Strawberry');
+    await pressButton('Project menu');
+    await selectMenuItem('Crop and rotate');
+
+    await selectOption('16:9');
+    await continueToGridSetup();
+    await selectOption('29 × 29');
+
+    expect(await saveGridSetup(app, 'Apply')).toMatchObject({ isSample: true, widthCells: 29, heightCells: 16 });
 });
 
 test('Back in the reopened creation step opens Adjust Image on the same project', async () => {
