@@ -91,7 +91,7 @@ function flattenShapes(shapes, transform) {
                 return { shape: { ...shape, points }, transform };
             });
         }
-        return shape.pathData || shape.text ? [{ shape, transform }] : [];
+        return shape.pathData || shape.text?.trim() ? [{ shape, transform }] : [];
     });
 }
 

@@ -1,33 +1,43 @@
 import { layoutChartImage } from '../../core/chartExport/png/chartImage.js';
 import { measureImage } from '../../core/chartExport/png/planImages.js';
 import { drawPatternInSteps } from '../drawPattern.js';
+import { drawBeadPicture } from './drawBeadPicture.js';
 import { drawShapes } from './drawShapes.js';
 import { encodeDrawing } from './encodeDrawing.js';
 
 const APPEARANCES = { beads: { view: 'beads' }, pixels: { view: 'flat', hasPegs: false } };
 
+// A preview's cells are rounded up to whole pixels from this size, so that they are all equally wide.
+const MIN_ROUNDED_CELL_PIXELS = 3;
+
+function drawExportImage(canvas, plan, image, { cellSize, fonts, ...taskOptions }) {
+    if (plan.style === 'chart') {
+        return drawShapes(canvas, layoutChartImage(plan, image), { scale: cellSize, fonts, ...taskOptions });
+    }
+    if (plan.style === 'beads' && Number.isInteger(cellSize)) {
+        return drawBeadPicture(canvas, image.pattern, { cellSize, ...taskOptions });
+    }
+    return drawPatternInSteps(canvas, image.pattern, { ...APPEARANCES[plan.style], cellSize }, taskOptions);
+}
+
+function getPreviewCellSize({ width, height, cellPixels }, longSidePixels) {
+    const cellSize = (cellPixels * longSidePixels) / Math.max(width, height);
+    return cellSize < MIN_ROUNDED_CELL_PIXELS ? cellSize : Math.ceil(cellSize);
+}
+
 /**
  * Returns the PNG bytes of one image of `plan` (see `planImages`). A chart needs `fonts`. With `longSidePixels`, the
- * image is scaled to that size, for a preview.
+ * image is scaled to about that size, for a preview.
  */
-export function encodeExportImage(plan, imageIndex, { fonts, longSidePixels, signal, onProgress } = {}) {
+export function encodeExportImage(plan, imageIndex, { longSidePixels, ...drawOptions } = {}) {
     const image = measureImage(plan, imageIndex);
-    const scale = longSidePixels ? longSidePixels / Math.max(image.width, image.height) : 1;
-    const cellSize = image.cellPixels * scale;
+    const cellSize = longSidePixels ? getPreviewCellSize(image, longSidePixels) : image.cellPixels;
     const surfaceOptions = {
-        width: image.width * scale,
-        height: image.height * scale,
+        width: (image.width / image.cellPixels) * cellSize,
+        height: (image.height / image.cellPixels) * cellSize,
         backgroundColor: plan.style === 'pixels' ? 'transparent' : 'white',
     };
-
     return encodeDrawing(surfaceOptions, (canvas) =>
-        plan.style === 'chart'
-            ? drawShapes(canvas, layoutChartImage(plan, image), { scale: cellSize, fonts, signal, onProgress })
-            : drawPatternInSteps(
-                  canvas,
-                  image.pattern,
-                  { ...APPEARANCES[plan.style], cellSize },
-                  { signal, onProgress },
-              ),
+        drawExportImage(canvas, plan, image, { ...drawOptions, cellSize }),
     );
 }

@@ -9,13 +9,14 @@ import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { spacing } from '../../styles/tokens.js';
 import { useExportActions } from './useExportActions.js';
+import { getFileKind } from './writeExportFile.js';
 
 export default function ExportActions({ project, format, plan, isBlocked }) {
     const { getText } = useLocalization();
     const { isCompactHeight, isNarrow } = useLayout();
-    const actions = useExportActions({ project, format, plan });
+    const fileKind = getFileKind(format, plan);
+    const actions = useExportActions({ project, fileKind, plan });
     const shareButtonRef = useRef(null);
-    const fileKind = format === 'png' && plan?.regions.length > 1 ? 'zip' : format;
     const buttonProps = { isDisabled: isBlocked || actions.isPending, isCompact: isCompactHeight || isNarrow };
     const secondaryProps = { ...buttonProps, variant: 'neutral', style: styles.secondaryButton };
 
@@ -52,6 +53,7 @@ export default function ExportActions({ project, format, plan, isBlocked }) {
                 ref={shareButtonRef}
                 label={getText(`export.share.${fileKind}`)}
                 icon={Share}
+                isLoading={actions.isPending}
                 style={styles.shareButton}
                 onPress={() => actions.shareExport(measureShareButton)}
             />

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import uuid from 'react-native-uuid';
 import { useDialog } from '../../contexts/DialogContext.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
@@ -6,48 +7,42 @@ import { MAX_PROJECT_FILE_MEGABYTES } from '../../core/project/projectFile/proje
 import { isAbortError } from '../../core/scheduling/abortError.js';
 import { useCancellableAction } from '../../hooks/useCancellableAction.js';
 import { usePhotoLibrary } from '../../hooks/usePhotoLibrary.js';
-import { createExportFile } from './createExportFile.js';
 import { useProjectImageUris } from './useProjectImageUris.js';
+import { encodePng, writeExportFile } from './writeExportFile.js';
 
 /**
- * Returns `writeFile(file)`, which returns the file's URI. On Android, the print dialog and a receiving app read the file
- * after their call has resolved, so it is deleted with the next export or when the screen closes.
+ * Returns `prepareDirectory()`, which returns the URI of an unused directory. On Android, the print dialog and a
+ * receiving app read a file after their call has resolved, so it is deleted with the next export or when the screen closes.
  */
 function useExportDirectory() {
     const { fileStore } = useServices();
-    const directoryUri = `${fileStore.cacheDirectoryUri}temporary/export/`;
+    const rootUri = `${fileStore.cacheDirectoryUri}temporary/exports/`;
 
-    useEffect(() => () => fileStore.deleteDirectory(directoryUri), [fileStore, directoryUri]);
+    useEffect(() => () => fileStore.deleteDirectory(rootUri), [fileStore, rootUri]);
 
-    return function writeFile({ name, bytes, text }) {
-        const uri = directoryUri + encodeURIComponent(name);
-        fileStore.deleteDirectory(directoryUri);
-        if (bytes) {
-            fileStore.writeBytes(uri, bytes);
-        } else {
-            fileStore.writeText(uri, text);
-        }
-        return uri;
+    return function prepareDirectory() {
+        fileStore.deleteDirectory(rootUri);
+        return `${rootUri}${uuid.v4()}/`;
     };
 }
 
 /** Returns the actions that create the export and share, print or save it, with their progress. None rejects. */
-export function useExportActions({ project, format, plan }) {
+export function useExportActions({ project, fileKind, plan }) {
     const services = useServices();
     const { getText } = useLocalization();
     const { showMessage } = useDialog();
     const { savePng } = usePhotoLibrary();
     const { runAction, cancelAction, isPending, progress } = useCancellableAction();
     const imageUris = useProjectImageUris(project);
-    const writeFile = useExportDirectory();
-
-    const createFile = () =>
-        runAction((taskOptions) => createExportFile({ format, project, plan, imageUris, services }, taskOptions));
+    const prepareDirectory = useExportDirectory();
+    const request = { fileKind, project, plan, imageUris, services };
 
     async function exportFile(deliverFile) {
         try {
-            const file = await createFile();
-            await deliverFile(writeFile(file), file.type);
+            const { uri, type } = await runAction((taskOptions) =>
+                writeExportFile(prepareDirectory(), { ...request, ...taskOptions }),
+            );
+            await deliverFile(uri, type);
         } catch (error) {
             if (!isAbortError(error)) {
                 const messageKey = error.code === 'tooLarge' ? 'export.tooLargeMessage' : 'export.errorMessage';
@@ -65,7 +60,7 @@ export function useExportActions({ project, format, plan }) {
                 services.sharing.shareFile(uri, { ...type, dialogTitle: project.name, anchor: measureAnchor() }),
             ),
         printExport: () => exportFile((uri) => services.printing.printFile(uri)),
-        saveExport: () => savePng(async () => (await createFile()).bytes),
+        saveExport: () => savePng(() => runAction((taskOptions) => encodePng({ ...request, ...taskOptions }))),
         cancelExport: cancelAction,
         isPending,
         progress,

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
 import { Linking, View } from 'react-native';
+import { parseProjectFile } from '../../../src/core/project/projectFile/parseProjectFile.js';
 import { createDenseProject } from '../../support/createDenseProject.js';
 import { createTestProject } from '../../support/createTestProject.js';
 import { fireLayout, pressButton, resizeWindow, selectPickerOption } from '../../support/interactions.js';
@@ -205,4 +206,16 @@ test('the chosen format survives a rotation', async () => {
     await resizeWindow({ width: 844, height: 390 });
 
     expect(screen.getByRole('radio', { name: 'Project file' })).toBeChecked();
+});
+
+test('a sample that was never changed exports a project file that opens', async () => {
+    const { services } = await renderApp();
+    await fireLayout();
+    await pressButton('Strawberry');
+    fireEvent.press(await screen.findByRole('tab', { name: 'Export' }));
+    fireEvent.press(await screen.findByRole('radio', { name: 'Project file' }));
+
+    const { bytes } = await shareFile(services, 'Share project file');
+
+    expect(parseProjectFile(new TextDecoder().decode(bytes), 'new-id').project.name).toBe('Strawberry');
 });

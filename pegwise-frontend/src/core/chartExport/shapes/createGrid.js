@@ -1,3 +1,4 @@
+import { isLightColor } from '../../color/isLightColor.js';
 import { EMPTY_CELL } from '../../project/cellValue.js';
 import { getCellCenters, getRunPaths } from './cellPaths.js';
 import { GUIDE_INTERVAL } from './gridAxes.js';
@@ -18,7 +19,8 @@ const LABEL_FONT_SIZE = 9.5;
 const LABEL_MAX_WIDTH = 15.5;
 const PEG_DIAMETER = 3.2;
 
-const CELL_LINE_STYLE = { stroke: INK_COLORS.outline, strokeWidth: 0.6, opacity: 0.6 };
+const LIGHT_LINE_STYLE = { stroke: INK_COLORS.paper, strokeWidth: 0.6, opacity: 0.65 };
+const DARK_LINE_STYLE = { stroke: INK_COLORS.black, strokeWidth: 0.6, opacity: 0.3 };
 const GUIDE_LINE_STYLE = { stroke: INK_COLORS.text, strokeWidth: 1.3 };
 // A light edge keeps a guide line visible between dark beads.
 const GUIDE_HALO_STYLE = { stroke: INK_COLORS.paper, strokeWidth: 2.3, opacity: 0.7 };
@@ -29,38 +31,49 @@ const FRAME_STYLE = { stroke: INK_COLORS.text, strokeWidth: 1.8 };
 const RULER_OFFSET = 1.15;
 const MIN_FULLY_NUMBERED_CELL_SIZE = 1.5;
 
-function createCells(pattern) {
+/** Returns the path data of the grid lines at the cell offsets that `getOffsets(axis)` returns. */
+function getLinePathData({ columns, rows }, getOffsets) {
+    return [
+        ...getOffsets(columns).map((offset) => `M${offset * CELL_UNITS} 0v${rows.numbers.length * CELL_UNITS}`),
+        ...getOffsets(rows).map((offset) => `M0 ${offset * CELL_UNITS}h${columns.numbers.length * CELL_UNITS}`),
+    ].join('');
+}
+
+function createCells(pattern, axes) {
     const runPaths = getRunPaths(pattern, CELL_UNITS);
-    return Array.from(getCellCenters(pattern, CELL_UNITS)).flatMap(([cellValue, points]) => {
+    const darkShapes = [];
+    const lightShapes = [];
+    getCellCenters(pattern, CELL_UNITS).forEach((points, cellValue) => {
         if (cellValue === EMPTY_CELL) {
-            return [createDots(points, { diameter: PEG_DIAMETER, color: INK_COLORS.peg })];
+            lightShapes.push(createDots(points, { diameter: PEG_DIAMETER, color: INK_COLORS.peg }));
+            return;
         }
         const { hex, label } = pattern.palette[cellValue - 1];
         const labelStyle = { fontSize: LABEL_FONT_SIZE, maxWidth: LABEL_MAX_WIDTH, color: getLabelColor(hex) };
-        return [createPath(runPaths.get(cellValue), { fill: hex }), createLabels(label, { points, ...labelStyle })];
+        const shapes = isLightColor(hex) ? lightShapes : darkShapes;
+        shapes.push(createPath(runPaths.get(cellValue), { fill: hex }), createLabels(label, { points, ...labelStyle }));
     });
+
+    // Any one line color disappears on some bead. The light fills cover the light lines, which remain on dark beads only.
+    const pathData = getLinePathData(axes, ({ numbers }) => numbers.map((_, offset) => offset));
+    return [
+        ...darkShapes,
+        createPath(pathData, LIGHT_LINE_STYLE),
+        ...lightShapes,
+        createPath(pathData, DARK_LINE_STYLE),
+    ];
 }
 
-function createLines({ columns, rows }, accentColor) {
-    const width = columns.numbers.length * CELL_UNITS;
-    const height = rows.numbers.length * CELL_UNITS;
-    const getPathData = (getOffsets) =>
-        [
-            ...getOffsets(columns).map((offset) => `M${offset * CELL_UNITS} 0v${height}`),
-            ...getOffsets(rows).map((offset) => `M0 ${offset * CELL_UNITS}h${width}`),
-        ].join('');
-    const cellPathData = getPathData(({ numbers }) => numbers.map((_, offset) => offset));
-    const guidePathData = getPathData(({ numbers }) =>
+function createHeavyLines({ widthCells, heightCells }, axes, accentColor) {
+    const guidePathData = getLinePathData(axes, ({ numbers }) =>
         numbers.flatMap((number, offset) => (number % GUIDE_INTERVAL === 0 ? [offset + 1] : [])),
     );
-    const boardPathData = getPathData(({ boardEdges }) => boardEdges);
-
+    const boardPathData = getLinePathData(axes, ({ boardEdges }) => boardEdges);
     return [
-        createPath(cellPathData, CELL_LINE_STYLE),
         createPath(guidePathData, GUIDE_HALO_STYLE),
         createPath(guidePathData, GUIDE_LINE_STYLE),
         createPath(boardPathData, { stroke: accentColor, strokeWidth: BOARD_LINE_WIDTH }),
-        createRectangle({ x: 0, y: 0, width, height }, FRAME_STYLE),
+        createRectangle({ x: 0, y: 0, width: widthCells * CELL_UNITS, height: heightCells * CELL_UNITS }, FRAME_STYLE),
     ];
 }
 
@@ -98,7 +111,7 @@ function createRulers({ columns, rows }, cellSize, fontSize) {
  * (see `createGridAxes`) lie outside the cells on all four sides.
  */
 export function createGrid(pattern, { x, y, cellSize, axes, rulerFontSize, accentColor }) {
-    const cellShapes = [...createCells(pattern), ...createLines(axes, accentColor)];
+    const cellShapes = [...createCells(pattern, axes), ...createHeavyLines(pattern, axes, accentColor)];
     const cellGroup = createGroup(cellShapes, { scale: cellSize / CELL_UNITS });
     return createGroup([cellGroup, ...createRulers(axes, cellSize, rulerFontSize)], { x, y });
 }

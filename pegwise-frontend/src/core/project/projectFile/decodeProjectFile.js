@@ -18,6 +18,9 @@ const IMAGE_FORMATS = [
 
 const headerSchema = z.object({ format: z.literal(PROJECT_FILE_FORMAT), version: z.int().min(1) });
 
+// Some JSON formatters rewrite a timestamp with their own time zone's offset.
+const timestampSchema = z.iso.datetime({ offset: true }).transform((text) => new Date(text).toISOString());
+
 const imageSchema = z
     .base64()
     .transform((base64) => ({
@@ -28,7 +31,7 @@ const imageSchema = z
 
 const bodySchema = z
     .object({
-        project: binaryFieldsCodec,
+        project: binaryFieldsCodec.extend({ createdAt: timestampSchema, updatedAt: timestampSchema }),
         images: z.object(
             Object.fromEntries(Object.values(IMAGE_KEYS_BY_FIELD).map((key) => [key, imageSchema.nullable()])),
         ),

@@ -63,6 +63,7 @@ describe('equivalent files', () => {
         ['indentation', indentedText],
         ['CRLF line ends', `${indentedText}\n`.replaceAll('\n', '\r\n')],
         ['reordered keys', JSON.stringify(JSON.parse(FIXTURE_TEXT, reverseKeys))],
+        ['a time zone offset', changeProject({ createdAt: '2027-01-02T17:30:00+08:00' })],
         ['an unknown root key', changeRoot({ exportedBy: 'a later release' })],
         ['an unknown project key', changeProject({ rating: 5 })],
         ['an unknown image key', changeImages({ '../../wallet': 'not base64' })],

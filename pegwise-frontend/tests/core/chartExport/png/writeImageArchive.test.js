@@ -1,11 +1,16 @@
 import { unzipSync } from 'fflate';
-import { createImageArchive } from '../../../../src/core/chartExport/png/createImageArchive.js';
 import { planImages } from '../../../../src/core/chartExport/png/planImages.js';
+import { writeImageArchive } from '../../../../src/core/chartExport/png/writeImageArchive.js';
 import { createDenseProject } from '../../../support/createDenseProject.js';
 
 async function createEntries(fields) {
     const plan = planImages(createDenseProject({ name: '狐狸', ...fields }), { style: 'chart', isWholePattern: false });
-    return unzipSync(await createImageArchive(plan, { encodeImage: async (imageIndex) => Uint8Array.of(imageIndex) }));
+    const chunks = [];
+    await writeImageArchive(plan, {
+        encodeImage: async (imageIndex) => Uint8Array.of(imageIndex),
+        writeChunk: (chunk) => chunks.push(chunk),
+    });
+    return unzipSync(new Uint8Array(Buffer.concat(chunks)));
 }
 
 test("the archive holds each board's image under the project's name", async () => {
