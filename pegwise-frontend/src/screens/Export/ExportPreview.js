@@ -24,13 +24,13 @@ function BlockerState({ blocker, projectId, onSelectAllBoards }) {
 }
 
 /** Shows what the export will contain, or the `blocker` that prevents it. */
-export default function ExportPreview({ project, format, plan, blocker, onSelectAllBoards }) {
+export default function ExportPreview({ project, format, preview, blocker, onOpenPage, onSelectAllBoards }) {
     const { isTwoPane, isNarrow } = useLayout();
 
     return (
         <View style={isTwoPane ? styles.pane : [styles.inlineFrame, isNarrow && styles.shortFrame]}>
             {blocker && <BlockerState blocker={blocker} projectId={project.id} onSelectAllBoards={onSelectAllBoards} />}
-            {plan && <PagePreview format={format} plan={plan} />}
+            {preview && <PagePreview key={format} preview={preview} onOpenPage={onOpenPage} />}
             {format === 'projectFile' && <ProjectFilePreview project={project} />}
         </View>
     );

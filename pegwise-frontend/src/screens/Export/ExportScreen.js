@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import Notice from '../../components/Notice.js';
 import PreviewLayout from '../../components/PreviewLayout.js';
 import ProjectScreen from '../../components/ProjectScreen.js';
@@ -9,6 +10,7 @@ import { useLayout } from '../../hooks/useLayout.js';
 import ChartOptions from './ChartOptions.js';
 import ExportActions from './ExportActions.js';
 import ExportPreview from './ExportPreview.js';
+import PageViewer from './PageViewer.js';
 import ProjectFileContents from './ProjectFileContents.js';
 import { useExportPlan } from './useExportPlan.js';
 
@@ -18,7 +20,8 @@ export default function ExportScreen() {
     const { getText } = useLocalization();
     const { isTwoPane } = useLayout();
     const { project } = useOpenProject();
-    const { options, updateOptions, boardBeadCounts, plan, blocker } = useExportPlan(project);
+    const { options, updateOptions, boardBeadCounts, plan, preview, blocker } = useExportPlan(project);
+    const [openPageIndex, setOpenPageIndex] = useState(null);
     const { format } = options;
     const isActualSizeUnavailable = options.isActualSize && plan?.isActualSize === false;
 
@@ -30,14 +33,15 @@ export default function ExportScreen() {
             onChange={(nextFormat) => updateOptions({ format: nextFormat })}
         />
     );
-    const preview = (
+    const previewContent = (
         <>
             {!isTwoPane && formatControl}
             <ExportPreview
                 project={project}
                 format={format}
-                plan={plan}
+                preview={preview}
                 blocker={blocker}
+                onOpenPage={setOpenPageIndex}
                 onSelectAllBoards={() => updateOptions({ scope: 'allBoards' })}
             />
         </>
@@ -46,7 +50,7 @@ export default function ExportScreen() {
     return (
         <ProjectScreen activeTab="Export">
             <PreviewLayout
-                preview={preview}
+                preview={previewContent}
                 footer={<ExportActions project={project} format={format} plan={plan} isBlocked={Boolean(blocker)} />}
             >
                 {isTwoPane && formatControl}
@@ -59,6 +63,14 @@ export default function ExportScreen() {
                     <ChartOptions options={options} boardBeadCounts={boardBeadCounts} onChange={updateOptions} />
                 )}
             </PreviewLayout>
+            {openPageIndex !== null && (
+                <PageViewer
+                    preview={preview}
+                    pageIndex={openPageIndex}
+                    onChangePage={setOpenPageIndex}
+                    onClose={() => setOpenPageIndex(null)}
+                />
+            )}
         </ProjectScreen>
     );
 }

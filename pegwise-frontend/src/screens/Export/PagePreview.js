@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import Text from '../../components/Text.js';
@@ -7,8 +7,6 @@ import { clampNumber } from '../../core/math/clampNumber.js';
 import { useElementSize } from '../../hooks/useElementSize.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { spacing } from '../../styles/tokens.js';
-import { createPreview } from './createPreview.js';
-import PageViewer from './PageViewer.js';
 import PreviewPage from './PreviewPage.js';
 
 const PAGE_GAP = spacing.md;
@@ -50,31 +48,19 @@ function PageList({ preview, frameSize, onOpenPage }) {
     );
 }
 
-/** The pages or images of `plan`, in a list that scrolls along its free axis. A tap opens one to zoom. */
-export default function PagePreview({ format, plan }) {
+/** The pages or images of `preview`, in a list that scrolls along its free axis. */
+export default function PagePreview({ preview, onOpenPage }) {
     const { getText } = useLocalization();
     const [frameSize, handleLayout] = useElementSize();
-    const [openPageIndex, setOpenPageIndex] = useState(null);
-    const preview = useMemo(() => createPreview(format, plan), [format, plan]);
 
     return (
         <>
             <View style={styles.listFrame} onLayout={handleLayout}>
-                {frameSize && (
-                    <PageList key={format} preview={preview} frameSize={frameSize} onOpenPage={setOpenPageIndex} />
-                )}
+                {frameSize && <PageList preview={preview} frameSize={frameSize} onOpenPage={onOpenPage} />}
             </View>
             <Text variant="caption" color="textSecondary" align="center" style={styles.caption}>
                 {getText('export.previewCaption', { summary: preview.summary })}
             </Text>
-            {openPageIndex !== null && (
-                <PageViewer
-                    preview={preview}
-                    pageIndex={openPageIndex}
-                    onChangePage={setOpenPageIndex}
-                    onClose={() => setOpenPageIndex(null)}
-                />
-            )}
         </>
     );
 }

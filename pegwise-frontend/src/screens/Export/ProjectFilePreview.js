@@ -21,6 +21,6 @@ export default function ProjectFilePreview({ project }) {
 
 const styles = StyleSheet.create({
     frame: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.md },
-    card: { flex: 1, width: '100%', maxWidth: 240, maxHeight: 270, gap: spacing.sm },
+    card: { flex: 1, width: '70%', maxWidth: 380, maxHeight: 410, gap: spacing.sm },
     thumbnail: { flex: 1 },
 });

@@ -5,6 +5,7 @@ import { useSettings } from '../../contexts/SettingsContext.js';
 import { countBoardProgress } from '../../core/boards/countProgress.js';
 import { getRegionPaperSize } from '../../core/chartExport/pdf/paper.js';
 import { planExport } from '../../core/chartExport/planExport.js';
+import { createPreview } from './createPreview.js';
 
 const DEFAULT_CHOICES = {
     format: 'pdf',
@@ -15,7 +16,7 @@ const DEFAULT_CHOICES = {
     isBlackAndWhite: false,
 };
 
-/** Returns the export `options`, the bead count of each board, and the `plan` or `blocker` of `planExport`. */
+/** Returns the export `options`, the bead count of each board, and a `plan` with its `preview`, or a `blocker`. */
 export function useExportPlan(project) {
     const localization = useLocalization();
     const { paperSize, checkRulerMm } = useSettings().settings;
@@ -36,7 +37,8 @@ export function useExportPlan(project) {
         () => planExport(project, { ...options, localization }),
         [project, options, localization],
     );
+    const preview = useMemo(() => plan && createPreview(options.format, plan), [options.format, plan]);
     const updateOptions = (fields) => setChoices((previousChoices) => ({ ...previousChoices, ...fields }));
 
-    return { options, updateOptions, boardBeadCounts, plan, blocker };
+    return { options, updateOptions, boardBeadCounts, plan, preview, blocker };
 }

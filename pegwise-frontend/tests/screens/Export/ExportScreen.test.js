@@ -44,6 +44,16 @@ describe('PDF chart', () => {
         expect(await screen.findByRole('heading', { name: 'Page 2 of 3' })).toBeOnTheScreen();
     });
 
+    test('an open page survives a rotation', async () => {
+        await openExport();
+        await fireLayout({ width: 360, height: 120 });
+        await pressButton('Page 1 of 3');
+
+        await resizeWindow({ width: 844, height: 390 });
+
+        expect(screen.getByRole('heading', { name: 'Page 1 of 3' })).toBeOnTheScreen();
+    });
+
     test("the shared file has a safe form of the project's name", async () => {
         const { services } = await openExport(createTestProject({ name: '<b>猫 & "dog"</b>/..' }));
 
