@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { deleteTemporaryFiles } from 'pegwise-frontend/src/device/deleteTemporaryFiles.js';
-import { BackHandler } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 import DevApp from '../DevApp.js';
 import AutomatedApp from './AutomatedApp.js';
 import { createBrowserServices } from './createBrowserServices.js';
@@ -24,6 +24,8 @@ function mapEscapeToBackButton() {
 export async function startPreview() {
     keepCanvasesInSrgb();
     mapEscapeToBackButton();
+    // react-native-web has no `openSettings`.
+    Linking.openSettings = async () => alert("Change this site's permissions in the browser's address bar.");
     const fontResponse = await fetch('/canvaskit.woff2');
     installFallbackFont(globalThis.CanvasKit, await fontResponse.arrayBuffer());
     const fileStore = await openFileStore();

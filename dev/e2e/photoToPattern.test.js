@@ -77,6 +77,8 @@ test('a camera photo opens Adjust Image', async (testContext) => {
     });
 
     await pressButton('newSource.camera');
+    // In a browser, expo-camera reports that it is ready before its video has a frame.
+    await page.waitForFunction(() => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA);
     await pressButton('camera.shutter');
 
     await page.getByRole('slider').first().waitFor();

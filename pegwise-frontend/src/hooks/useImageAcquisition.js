@@ -1,11 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Linking } from 'react-native';
-import { useDialog } from '../contexts/DialogContext.js';
 import { useLocalization } from '../contexts/LocalizationContext.js';
 import { useServices } from '../contexts/ServicesContext.js';
 import { createTemporaryUri } from '../utilities/createTemporaryUri.js';
 import { useImageErrorDialog } from './useImageErrorDialog.js';
+import { usePermissionDialog } from './usePermissionDialog.js';
 
 const FILE_EXTENSION_PATTERN = /\.\w+$/;
 
@@ -34,7 +33,7 @@ export function useImageAcquisition(onImage) {
     const navigation = useNavigation();
     const { assetLoader, fileStore, imageDecoder, pickers } = useServices();
     const { getText } = useLocalization();
-    const { confirmAction } = useDialog();
+    const showPermissionDialog = usePermissionDialog();
     const showImageError = useImageErrorDialog();
     const takePhoto = useCameraRoute(onImage);
     const [isImporting, setIsImporting] = useState(false);
@@ -72,14 +71,10 @@ export function useImageAcquisition(onImage) {
         try {
             return await pickers.pickLibraryImage();
         } catch {
-            const shouldOpenSettings = await confirmAction({
+            await showPermissionDialog({
                 title: getText('imageImport.libraryErrorTitle'),
                 message: getText('imageImport.libraryErrorMessage'),
-                confirmLabel: getText('common.openSettings'),
             });
-            if (shouldOpenSettings) {
-                await Linking.openSettings();
-            }
             return null;
         }
     }
