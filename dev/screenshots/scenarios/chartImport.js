@@ -1,4 +1,6 @@
 import { readFileSync } from 'node:fs';
+import { getBrandColors } from '../../../pegwise-frontend/src/core/catalog/getBrandColors.js';
+import { convertPatternColors } from '../../../pegwise-frontend/src/core/conversion/convertPatternColors.js';
 import { parseDesignPattern } from '../../../pegwise-frontend/src/core/gallery/parseDesignPattern.js';
 import { photographChart } from '../../../pegwise-frontend/tests/support/charts/distortChart.js';
 import { encodeChart, generateChart } from '../../../pegwise-frontend/tests/support/charts/generateChart.js';
@@ -7,7 +9,10 @@ const PATTERNS_URL = new URL('../../../pegwise-frontend/assets/gallery/patterns.
 const route = { name: 'ChartImport' };
 
 async function createPrintoutPhoto() {
-    const { widthCells, heightCells, cells, palette } = parseDesignPattern(JSON.parse(readFileSync(PATTERNS_URL)).fox);
+    const design = parseDesignPattern(JSON.parse(readFileSync(PATTERNS_URL)).fox);
+    // The generator has glyphs for the letters A to H.
+    const beadColors = getBrandColors('mard').filter(({ code }) => /^[A-H]\d/.test(code));
+    const { widthCells, heightCells, cells, palette } = convertPatternColors(design, beadColors);
     const chart = await generateChart({
         columnCount: widthCells,
         rowCount: heightCells,

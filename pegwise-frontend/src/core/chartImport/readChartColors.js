@@ -46,18 +46,13 @@ export async function readChartColors(image, grid, { signal, onProgress } = {}) 
     const scheduler = createScheduler({ signal, onProgress });
 
     const samplePoints = await selectSamplePoints(view, scheduler.createStage(0, 0.1));
-    const { colorGrid, spreads } = await sampleCellColors(view, samplePoints, scheduler.createStage(0.1, 0.55));
-    const correctedGrid = await correctLighting(view, colorGrid, scheduler.createStage(0.55, 0.6));
-    const { beadGrid, ambiguousFlags } = await clearEmptyCells(
-        view,
-        correctedGrid ?? colorGrid,
-        spreads,
-        scheduler.createStage(0.6, 0.8),
-    );
-    const noiseRadius = estimateNoiseRadius(beadGrid, { spreads, isPhoto: correctedGrid !== null });
+    const rawSamples = await sampleCellColors(view, samplePoints, scheduler.createStage(0.1, 0.55));
+    const samples = await correctLighting(view, rawSamples, scheduler.createStage(0.55, 0.6));
+    const { beadGrid, ambiguousFlags } = await clearEmptyCells(view, samples, scheduler.createStage(0.6, 0.8));
+    const noiseRadius = estimateNoiseRadius(beadGrid, samples);
     const clusters = await clusterColors(beadGrid, noiseRadius, scheduler.createStage(0.8, 0.95));
     const doubtfulCellIndices = await findDoubtfulCells(
-        { beadGrid, spreads, ambiguousFlags, noiseRadius, clusters },
+        { beadGrid, spreads: samples.spreads, ambiguousFlags, noiseRadius, clusters },
         scheduler.createStage(0.95, 1),
     );
     const { widthCells, heightCells } = view;

@@ -1,3 +1,5 @@
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+
 export function getSum(values) {
     let sum = 0;
     for (let index = 0; index < values.length; index++) {
@@ -39,8 +41,16 @@ export function findHighestScoring(items, getScore) {
     return bestItem;
 }
 
-/** Returns the integers from `start` to `end - 1`, thinned evenly to at most `maxCount`. */
+/** Returns the integers from `start` to `end - 1`, thinned at irregular intervals to at most `maxCount`. */
 export function listIndices(start, end, maxCount = Infinity) {
     const count = Math.max(0, Math.min(end - start, maxCount));
-    return Array.from({ length: count }, (_, index) => start + Math.floor(((index + 0.5) * (end - start)) / count));
+    return Array.from(
+        { length: count },
+        (_, index) => start + Math.floor(((index + getGoldenFraction(index + 1)) * (end - start)) / count),
+    );
+}
+
+/** Returns an item of a sequence that covers 0 to 1 evenly at any length, and never follows the period of a grid. */
+export function getGoldenFraction(index) {
+    return (index * GOLDEN_RATIO) % 1;
 }

@@ -34,6 +34,17 @@ export async function compressChart(chart, quality) {
     return { ...chart, image: await readPixels(sharp(jpegBytes)) };
 }
 
+export async function cropChart(chart, region) {
+    const image = await readPixels(openOpaquePixels(chart.image).extract(region));
+    const translation = createScaleHomography({ offsetX: -region.left, offsetY: -region.top });
+    return { ...chart, image, grid: projectGrid(chart.grid, translation) };
+}
+
+export async function coverChart(chart, { left, top, width, height }, color) {
+    const input = { create: { width, height, channels: 4, background: color } };
+    return { ...chart, image: await readPixels(openOpaquePixels(chart.image).composite([{ input, left, top }])) };
+}
+
 function warpPixels(source, { width, height, homography }) {
     const inverse = invertHomography(homography);
     const data = new Uint8ClampedArray(width * height * 4);

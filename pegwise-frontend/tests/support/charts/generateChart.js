@@ -17,6 +17,9 @@ export const CHART_COLORS = Object.entries({
     F10: '#7B4A2D',
 }).map(([code, hex]) => ({ brandId: 'test', code, name: '', hex, lab: convertHexToLab(hex) }));
 
+/** For charts in which a white bead would look the same as an empty cell. */
+export const NONWHITE_COLORS = CHART_COLORS.filter(({ hex }) => hex !== '#FFFFFF');
+
 const DEFAULT_STYLE = {
     columnCount: 24,
     rowCount: 20,

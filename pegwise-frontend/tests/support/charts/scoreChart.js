@@ -10,6 +10,12 @@ export function getCornerError(grid, expectedGrid) {
     return Math.max(...offsets.map(Math.abs));
 }
 
+/** Returns the counts of `grid`, and whether its corners are within a quarter of a cell of `expectedGrid`'s. */
+export function describeGrid(grid, expectedGrid) {
+    const { columnCount, rowCount } = grid;
+    return { columnCount, rowCount, isAligned: getCornerError(grid, expectedGrid) <= 0.25 };
+}
+
 /** Returns the hex color of each cell of `pattern`, or `null` for an empty one. */
 export function listCellHexes({ cells, palette }) {
     return Array.from(cells, (cellValue) => palette[cellValue - 1]?.hex ?? null);

@@ -6,6 +6,9 @@ import { getMedian, getQuantile } from '../statistics.js';
 // The least texture that a code, hole, peg or checkerboard adds to a cell.
 export const MIN_MARK = 7;
 
+// A stronger mark is a code or hole, since the pegs and checkerboards of empty cells are pale.
+export const MAX_EMPTY_MARK = 30;
+
 // The emptiest pale cells must have less than this share of the beads' mark. Otherwise they are all white beads.
 const EMPTIEST_QUANTILE = 0.1;
 const MAX_EMPTY_MARK_RATIO = 0.65;
@@ -33,7 +36,8 @@ export function createCodedBeadRule({ background, measureMark, paleIndices, bead
 
 /** Beads are round, so each has an outline or hole that an empty cell lacks, or at least another shade. */
 export function createRoundBeadRule({ background, measureMark, getColorEvidence }) {
-    const minBeadMark = MIN_OUTLINE_MARK + EMPTY_MARK_MULTIPLE * getMedian(background.borderIndices.map(measureMark));
+    const borderMark = getMedian(background.borderIndices.map(measureMark));
+    const minBeadMark = MIN_OUTLINE_MARK + (borderMark <= MAX_EMPTY_MARK ? EMPTY_MARK_MULTIPLE * borderMark : 0);
     return (cellIndex) => Math.max(measureMark(cellIndex) / minBeadMark, getColorEvidence(cellIndex));
 }
 

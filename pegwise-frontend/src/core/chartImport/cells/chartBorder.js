@@ -20,9 +20,9 @@ export function listBorderIndices(view) {
     return listBorderCells(view, 0).map(({ x, y }) => y * view.widthCells + x);
 }
 
-/** Returns colors from just outside the grid. There are none when the grid fills the image. */
-export function samplePageColors(view) {
-    return listBorderCells(view, 1)
+/** Returns colors from `distance` cells outside the grid. There are none when the grid fills the image. */
+export function samplePageColors(view, distance = 1) {
+    return listBorderCells(view, distance)
         .map(({ x, y }) => ({ x: x + PAGE_SAMPLE_OFFSET, y: y + PAGE_SAMPLE_OFFSET }))
         .filter(({ x, y }) => view.isInsideImage(x, y))
         .map(({ x, y }) => view.sampleColor(x, y));

@@ -3,7 +3,7 @@ import { getMatchingFraction, listIndices } from '../statistics.js';
 import { createCodedBeadRule, createPlainBeadRule, createRoundBeadRule, MIN_MARK } from './beadRules.js';
 import { describeChart } from './describeChart.js';
 
-const SAMPLE_CELL_COUNT = 601;
+const SAMPLE_CELL_COUNT = 600;
 
 // With this fraction of transparent cells, transparency is how the chart shows an empty cell.
 const MIN_TRANSPARENT_FRACTION = 0.005;
@@ -19,10 +19,11 @@ function createBeadRule(chart) {
 }
 
 /**
- * Tells empty cells from white beads. Returns `beadGrid`, which is `colorGrid` with `NO_COLOR` in its empty cells, and
+ * Tells empty cells from white beads. Returns `beadGrid`, which is `samples.colorGrid` with `NO_COLOR` in its empty cells, and
  * `ambiguousFlags`, which is 1 for each cell where the decision was close.
  */
-export async function clearEmptyCells(view, colorGrid, spreads, scheduler) {
+export async function clearEmptyCells(view, samples, scheduler) {
+    const { colorGrid, spreads } = samples;
     const ambiguousFlags = new Uint8Array(spreads.length);
     const sampleIndices = listIndices(0, spreads.length, SAMPLE_CELL_COUNT);
     const isTransparent = (cellIndex) => colorGrid.colors[cellIndex] === NO_COLOR;
@@ -30,7 +31,7 @@ export async function clearEmptyCells(view, colorGrid, spreads, scheduler) {
         return { beadGrid: colorGrid, ambiguousFlags };
     }
 
-    const chart = describeChart(view, { colorGrid, spreads, sampleIndices });
+    const chart = describeChart(view, samples, sampleIndices);
     const getBeadEvidence = createBeadRule(chart);
     function clearCell(color, cellIndex) {
         if (!chart.background.isPossibleColor(color)) {

@@ -7,19 +7,27 @@ import { EMPTY_CELL } from '../../project/cellValue.js';
 const MIN_FRINGE_SIZE_RATIO = 5;
 const MAX_FRINGE_RADII = 2;
 
+// From this radius, the lowest two bits of each channel are noise, and ignoring them leaves far fewer colors to compare.
+const MIN_COARSE_RADIUS = 5;
+const COARSE_MASK = 0xfcfcfc;
+const EXACT_MASK = 0xffffff;
+
 // Bounds the work on an image that is not a chart. No bead brand has this many colors.
 const MAX_CLUSTER_COUNT = 400;
 
-/** Returns `[{ color, count }]` for the distinct colors of the grid, most frequent first. */
-async function countColors({ widthCells, heightCells, colors }, scheduler) {
-    const counts = new Map();
-    await scheduler.runSteps(heightCells, (row) => {
-        for (let cellIndex = row * widthCells; cellIndex < (row + 1) * widthCells; cellIndex++) {
-            counts.set(colors[cellIndex], (counts.get(colors[cellIndex]) ?? 0) + 1);
-        }
-    });
-    counts.delete(NO_COLOR);
-    return Array.from(counts, ([color, count]) => ({ color, count })).sort((a, b) => b.count - a.count);
+/** Returns `[{ color, count }]`, most frequent first. Colors that are equal under `mask` count as the first of them. */
+async function countColors({ widthCells, heightCells, colors }, mask, scheduler) {
+    const groups = new Map();
+    await scheduler.runSteps(heightCells, (row) =>
+        colors.subarray(row * widthCells, (row + 1) * widthCells).forEach((color) => {
+            if (color !== NO_COLOR) {
+                const group = groups.get(color & mask) ?? { color, count: 0 };
+                group.count++;
+                groups.set(color & mask, group);
+            }
+        }),
+    );
+    return [...groups.values()].sort((a, b) => b.count - a.count);
 }
 
 function findNearestCluster(clusters, color) {
@@ -62,19 +70,20 @@ export async function clusterColors(beadGrid, radius, scheduler) {
     const isFringe = (distance, sizeRatio) =>
         isNoise(distance) || (distance < radius * MAX_FRINGE_RADII && sizeRatio >= MIN_FRINGE_SIZE_RATIO);
 
-    const groups = await countColors(beadGrid, scheduler.createStage(0, 0.2));
+    const mask = radius >= MIN_COARSE_RADIUS ? COARSE_MASK : EXACT_MASK;
+    const groups = await countColors(beadGrid, mask, scheduler.createStage(0, 0.2));
     const smallClusters = await gatherGroups(groups, isNoise, scheduler.createStage(0.2, 0.5));
     const clusters = await gatherGroups(smallClusters, isFringe, scheduler.createStage(0.5, 0.6));
 
-    const cellValues = new Map([[NO_COLOR, EMPTY_CELL]]);
+    const cellValues = new Map();
     await scheduler.createStage(0.6, 0.9).runSteps(groups.length, (groupIndex) => {
         const { color } = groups[groupIndex];
-        cellValues.set(color, findNearestCluster(clusters, color).index + 1);
+        cellValues.set(color & mask, findNearestCluster(clusters, color).index + 1);
     });
     const cells = new Uint16Array(colors.length);
     await scheduler.createStage(0.9, 1).runSteps(heightCells, (row) => {
         for (let cellIndex = row * widthCells; cellIndex < (row + 1) * widthCells; cellIndex++) {
-            cells[cellIndex] = cellValues.get(colors[cellIndex]);
+            cells[cellIndex] = colors[cellIndex] === NO_COLOR ? EMPTY_CELL : cellValues.get(colors[cellIndex] & mask);
         }
     });
     return { cells, chartColors: clusters.map(({ color }) => color) };

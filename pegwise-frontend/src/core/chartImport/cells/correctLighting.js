@@ -12,7 +12,7 @@ const MAX_EVEN_DEVIATION = 2;
 const MIN_EVEN_BRIGHTNESS = 0.95;
 
 // The paper is the dominant color among the cells within this fraction of the luma of the lightest ones.
-const SAMPLE_CELL_COUNT = 211;
+const SAMPLE_CELL_COUNT = 200;
 const LIGHTEST_QUANTILE = 0.98;
 const MIN_PAPER_LUMA_RATIO = 0.9;
 
@@ -47,15 +47,16 @@ function hasEvenLuma(colors) {
     return dominantColor === null || getMatchingFraction(colors, hasDominantLuma) >= MIN_EVEN_FRACTION;
 }
 
-/** Returns the colors that a photographed chart would have under even, white light, or `null` if its light is even. */
-export async function correctLighting(view, colorGrid, scheduler) {
+/** Gives the `samples` of a photographed chart the colors that even, white light would show, and sets `isPhoto`. */
+export async function correctLighting(view, samples, scheduler) {
+    const { colorGrid } = samples;
     const borderColors = listBorderIndices(view).map((cellIndex) => colorGrid.colors[cellIndex]);
     if (hasEvenLuma(samplePageColors(view)) || hasEvenLuma(borderColors)) {
-        return null;
+        return samples;
     }
     const { getBrightness, minBrightness } = estimateLighting(colorGrid);
     if (minBrightness > MIN_EVEN_BRIGHTNESS) {
-        return null;
+        return samples;
     }
     function removeShade(color, cellIndex) {
         const gain = 1 / getBrightness(cellIndex);
@@ -63,9 +64,7 @@ export async function correctLighting(view, colorGrid, scheduler) {
     }
     const evenGrid = await mapColorGrid(colorGrid, removeShade, scheduler.createStage(0, 0.6));
     const [redGain, greenGain, blueGain] = findPaperRgb(evenGrid).map((channel) => 255 / channel);
-    return mapColorGrid(
-        evenGrid,
-        (color) => scaleColor(color, redGain, greenGain, blueGain),
-        scheduler.createStage(0.6, 1),
-    );
+    const removeTint = (color) => scaleColor(color, redGain, greenGain, blueGain);
+    const correctedGrid = await mapColorGrid(evenGrid, removeTint, scheduler.createStage(0.6, 1));
+    return { ...samples, colorGrid: correctedGrid, isLossless: false, isPhoto: true };
 }

@@ -1,5 +1,5 @@
 import { clampNumber } from '../../math/clampNumber.js';
-import { listIndices } from '../statistics.js';
+import { getGoldenFraction, listIndices } from '../statistics.js';
 
 // The measured area leaves out a margin that holds the grid lines, and is never smaller than the center of the cell.
 const MARGIN_CELLS = 0.15;
@@ -9,17 +9,15 @@ const MAX_MARGIN_CELLS = 0.45;
 const MIN_POINT_COUNT = 4;
 const MAX_POINT_COUNT = 55;
 
-// Points that step by the golden ratio share no row or column, so a thin stroke cannot fall between them.
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
-
 /** Returns `(cellIndex) => texture`: the standard deviation of the luma inside that cell, which a code or hole raises. */
 export function createTextureMeter({ widthCells, pitch, sampleLuma }) {
     const margin = clampNumber(MIN_MARGIN_PIXELS / pitch, MARGIN_CELLS, MAX_MARGIN_CELLS);
     const size = 1 - 2 * margin;
     const pointCount = clampNumber(Math.round((size * pitch) ** 2), MIN_POINT_COUNT, MAX_POINT_COUNT);
+    // No two points share a row or column, so a thin stroke cannot fall between them.
     const points = listIndices(0, pointCount).map((index) => ({
         x: margin + (size * (index + 0.5)) / pointCount,
-        y: margin + size * ((index * GOLDEN_RATIO) % 1),
+        y: margin + size * getGoldenFraction(index),
     }));
 
     return (cellIndex) => {

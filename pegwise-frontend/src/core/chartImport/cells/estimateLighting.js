@@ -1,7 +1,7 @@
 import { getLuma } from '../../color/packedRgb.js';
 import { NO_COLOR } from '../../conversion/sampling/colorGrid.js';
 import { getYuvDistance } from '../../conversion/sampling/dominant/getYuvDistance.js';
-import { getSum, listIndices } from '../statistics.js';
+import { getMedian, getSum, listIndices } from '../statistics.js';
 
 // Light varies slowly, so it is estimated at the centers of up to 8 × 8 blocks, from a sample of the cells of each.
 const MAX_BLOCKS_PER_AXIS = 8;
@@ -11,8 +11,11 @@ const SAMPLES_PER_BLOCK_SIDE = 10;
 // Cells are compared two apart, where a checkerboard repeats. Within this YUV distance they have the same printed
 // color. Darker cells are too noisy to compare.
 const PAIR_DISTANCE = 2;
-const MAX_SAME_COLOR_DISTANCE = 8;
+const MAX_SAME_COLOR_DISTANCE = 12;
 const MIN_LUMA = 60;
+
+// A pair whose slope is further than this from the median has two similar beads.
+const MAX_SLOPE_DEVIATION = 0.01;
 
 // Each slope starts from this many imaginary pairs without any change, so the light is even where nothing shows it.
 const PRIOR_PAIR_COUNT = 1;
@@ -27,8 +30,10 @@ function measureSlope({ widthCells, colors }, { left, top, right, bottom }, inde
         .filter((pair) => pair.every((color) => color !== NO_COLOR && getLuma(color) > MIN_LUMA))
         .filter(([color, nextColor]) => getYuvDistance(color, nextColor) < MAX_SAME_COLOR_DISTANCE)
         .map(([color, nextColor]) => Math.log(getLuma(nextColor) / getLuma(color)) / PAIR_DISTANCE);
-    const weight = slopes.length + PRIOR_PAIR_COUNT;
-    return { slope: getSum(slopes) / weight, weight };
+    const medianSlope = getMedian(slopes);
+    const typicalSlopes = slopes.filter((slope) => Math.abs(slope - medianSlope) < MAX_SLOPE_DEVIATION);
+    const weight = typicalSlopes.length + PRIOR_PAIR_COUNT;
+    return { slope: getSum(typicalSlopes) / weight, weight };
 }
 
 /** Returns rows of blocks `{ level, links }`. Each link gives the measured difference in level from a neighbor. */

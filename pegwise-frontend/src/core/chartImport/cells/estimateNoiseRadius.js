@@ -1,16 +1,15 @@
 import { NO_COLOR } from '../../conversion/sampling/colorGrid.js';
 import { getYuvDistance } from '../../conversion/sampling/dominant/getYuvDistance.js';
-import { getMatchingFraction, getMedian, getQuantile, listIndices } from '../statistics.js';
+import { getMedian, getQuantile, listIndices } from '../statistics.js';
 
-const SAMPLE_CELL_COUNT = 2003;
+const SAMPLE_CELL_COUNT = 2000;
 
-// In a lossless chart, this fraction of the beads are perfectly flat, and colors one level apart are different beads.
-const MIN_LOSSLESS_FRACTION = 0.97;
+// Less than the distance between any two colors.
 const LOSSLESS_RADIUS = 0.1;
 
 // Corrected lighting leaves a slow drift, which adjacent cells do not show.
 const MIN_LOSSY_RADIUS = 1;
-const MIN_PHOTO_RADIUS = 3;
+const MIN_PHOTO_RADIUS = 2;
 const RADIUS_PER_NOISE = 1.5;
 
 // Adjacent cells within this distance are assumed to have the same printed color.
@@ -18,11 +17,11 @@ const MAX_NOISE_DISTANCE = 10;
 const SPREAD_QUANTILE = 0.75;
 
 /** Returns the YUV distance within which two cells of `beadGrid` have the same printed color. */
-export function estimateNoiseRadius({ colors }, { spreads, isPhoto }) {
-    const beadIndices = listIndices(1, colors.length, SAMPLE_CELL_COUNT).filter((index) => colors[index] !== NO_COLOR);
-    if (!isPhoto && getMatchingFraction(beadIndices, (index) => spreads[index] === 0) >= MIN_LOSSLESS_FRACTION) {
+export function estimateNoiseRadius({ colors }, { spreads, isLossless, isPhoto }) {
+    if (isLossless) {
         return LOSSLESS_RADIUS;
     }
+    const beadIndices = listIndices(1, colors.length, SAMPLE_CELL_COUNT).filter((index) => colors[index] !== NO_COLOR);
     const neighborDistances = beadIndices
         .filter((index) => colors[index - 1] !== NO_COLOR)
         .map((index) => getYuvDistance(colors[index], colors[index - 1]))

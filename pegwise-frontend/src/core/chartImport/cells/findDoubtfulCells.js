@@ -2,7 +2,7 @@ import { getYuvDistance } from '../../conversion/sampling/dominant/getYuvDistanc
 import { EMPTY_CELL } from '../../project/cellValue.js';
 import { getMedian, listIndices } from '../statistics.js';
 
-const SAMPLE_CELL_COUNT = 1009;
+const SAMPLE_CELL_COUNT = 1000;
 
 // A bead is uneven, as under a watermark or a misplaced grid, above this spread plus a multiple of the usual spread.
 const MIN_UNEVEN_SPREAD = 16;

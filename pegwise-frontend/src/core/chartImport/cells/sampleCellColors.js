@@ -1,14 +1,27 @@
 import { addColor, createColorSum, getMeanColor } from '../../color/colorSum.js';
 import { getLuma } from '../../color/packedRgb.js';
 import { computeColorGrid, NO_COLOR } from '../../conversion/sampling/colorGrid.js';
+import { getMatchingFraction, listIndices } from '../statistics.js';
 
 // A sample is stored with its luma in the top byte, so that a numeric sort orders the samples by luma.
 const LUMA_SHIFT = 24;
 const RGB_MASK = 0xffffff;
 
+// In a lossless chart, this fraction of the cells beside a change of color are perfectly flat.
+const MIN_FLAT_FRACTION = 0.95;
+const SAMPLE_CELL_COUNT = 2000;
+
+function hasFlatCells({ colors }, spreads) {
+    const indices = listIndices(1, colors.length, SAMPLE_CELL_COUNT).filter(
+        (index) => colors[index] !== colors[index - 1],
+    );
+    return getMatchingFraction(indices, (index) => spreads[index] === 0) >= MIN_FLAT_FRACTION;
+}
+
 /**
  * Returns the color of each cell as `colorGrid`: the mean of the middle half of its samples by luma, which leaves out
  * stray pixels of a code or line. `spreads` holds the luma range of that half, and is 0 for a flat cell.
+ * With `isLossless`, colors one level apart are different beads.
  */
 export async function sampleCellColors(view, samplePoints, scheduler) {
     const { widthCells, heightCells, sampleColor } = view;
@@ -49,5 +62,6 @@ export async function sampleCellColors(view, samplePoints, scheduler) {
         return isFlat ? colors[0] : averageSamples(row * widthCells + column);
     }
 
-    return { colorGrid: await computeColorGrid(view, sampleCell, scheduler), spreads };
+    const colorGrid = await computeColorGrid(view, sampleCell, scheduler);
+    return { colorGrid, spreads, isLossless: hasFlatCells(colorGrid, spreads) };
 }

@@ -2,7 +2,7 @@ import { clampNumber } from '../../math/clampNumber.js';
 import { listIndices } from '../statistics.js';
 import { findDominantColor, getColorMismatch } from './findDominantColor.js';
 
-const TRAINING_CELL_COUNT = 307;
+const TRAINING_CELL_COUNT = 300;
 
 // Candidate points cover the cell about a pixel apart. Each quadrant of the cell keeps the best sixth of its own.
 const MIN_POINTS_PER_HALF_SIDE = 3;

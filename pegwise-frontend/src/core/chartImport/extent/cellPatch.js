@@ -1,9 +1,11 @@
 import { clampNumber } from '../../math/clampNumber.js';
-import { getMean } from '../statistics.js';
+import { getMean, listIndices } from '../statistics.js';
 
 // A patch is the luma of a cell at 5 × 5 points, inside a margin that excludes the grid lines.
 const PATCH_SIZE = 5;
 const PATCH_LENGTH = PATCH_SIZE * PATCH_SIZE;
+const POINT_COLUMNS = listIndices(0, PATCH_LENGTH).map((index) => (index % PATCH_SIZE) - (PATCH_SIZE - 1) / 2);
+const POINT_ROWS = listIndices(0, PATCH_LENGTH).map((index) => POINT_COLUMNS[Math.floor(index / PATCH_SIZE)]);
 const MARGIN_CELLS = 0.1;
 const MIN_MARGIN_PIXELS = 1.5;
 
@@ -15,6 +17,15 @@ const MAX_OVERSAMPLING = 3;
 const MIN_FIGURE_DEVIATION = 5;
 const MIN_FIGURE_CORRELATION = 0.5;
 const MIN_STRIPE_VARIANCE_RATIO = 0.9;
+
+/** Subtracts the plane that fits `values` best, so that light from one side does not hide a faint bead. */
+function removeShading(values) {
+    const slopeX = getMeanProduct(values, POINT_COLUMNS) / getMeanProduct(POINT_COLUMNS, POINT_COLUMNS);
+    const slopeY = getMeanProduct(values, POINT_ROWS) / getMeanProduct(POINT_ROWS, POINT_ROWS);
+    for (let index = 0; index < PATCH_LENGTH; index++) {
+        values[index] -= slopeX * POINT_COLUMNS[index] + slopeY * POINT_ROWS[index];
+    }
+}
 
 /** Returns the patch `{ values, mean, deviation }` of a cell. `sampleLuma` takes cell coordinates. */
 export function samplePatch({ sampleLuma, pitch }, column, row) {
@@ -31,6 +42,7 @@ export function samplePatch({ sampleLuma, pitch }, column, row) {
             values[rowOffset + ((xIndex / oversampling) | 0)] += luma / (oversampling * oversampling);
         }
     }
+    removeShading(values);
     const mean = getMean(values);
     return { values, mean, deviation: Math.sqrt(Math.max(0, getMeanProduct(values, values) - mean * mean)) };
 }

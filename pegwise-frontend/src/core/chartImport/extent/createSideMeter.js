@@ -19,7 +19,7 @@ const MAX_STEPS_PER_CELL = 24;
 
 /**
  * Returns `(column, row) => contrast` of the straight edge along the left side of that cell, or 0 without one.
- * A grid line and a change of color both count. `homography` maps cell coordinates to pixels.
+ * A grid line and a change of color both count. A third argument ends the search at the first edge above that contrast.
  */
 export function createSideMeter(image, { homography, pitch }) {
     const sampleLuma = createLumaSampler(image, homography);
@@ -47,9 +47,9 @@ export function createSideMeter(image, { homography, pitch }) {
         return minContrast > MIN_CONTRAST_RATIO * maxContrast ? minContrast : 0;
     }
 
-    return (column, row) => {
+    return (column, row, sufficientContrast = Infinity) => {
         let contrast = 0;
-        for (let stepIndex = -stepCount; stepIndex <= stepCount; stepIndex++) {
+        for (let stepIndex = -stepCount; stepIndex <= stepCount && contrast <= sufficientContrast; stepIndex++) {
             contrast = Math.max(contrast, measureEdge(column + stepIndex * step, row));
         }
         return contrast;

@@ -1,9 +1,9 @@
 import { listIndices } from '../statistics.js';
 
 // A coarse search on a sample of the cells locates the rectangle. Its sides are then set from longer samples of every
-// row and column, so the cost on a large lattice grows with its perimeter.
+// row and column, which bounds the cost on a large lattice.
 const COARSE_SAMPLE_COUNT = 48;
-const LINE_SAMPLE_COUNT = 80;
+const TOTAL_LINE_SAMPLE_COUNT = 10_000;
 
 /** Returns the `{ start, end, sum }` of the run of `scores` with the highest sum, by Kadane's algorithm. */
 function findBestInterval(scores) {
@@ -44,7 +44,11 @@ async function findCoarseRows({ columnCount, rowCount }, getScore, scheduler) {
 }
 
 async function findBestLines({ lineCount, crossInterval, getScore }, scheduler) {
-    const positions = listIndices(crossInterval.start, crossInterval.end, LINE_SAMPLE_COUNT);
+    const positions = listIndices(
+        crossInterval.start,
+        crossInterval.end,
+        Math.ceil(TOTAL_LINE_SAMPLE_COUNT / lineCount),
+    );
     const lineScores = [];
     await scheduler.runSteps(lineCount, (line) => {
         lineScores.push(positions.reduce((sum, position) => sum + getScore(line, position), 0));

@@ -9,20 +9,26 @@ const BOUNDARY_RADIUS = PHASE_BIN_COUNT / 4;
 // A straight edge keeps this share of its contrast at these distances along it, in cells. No code or circle does.
 const STRAIGHT_EDGE_OFFSETS = [0.5, -0.5, 0.25, -0.25];
 const MIN_STRAIGHT_CONTRAST_RATIO = 0.3;
+const EDGE_HALF_WIDTH = 0.75;
 const MAX_TESTED_EDGE_COUNT = 4000;
 
-// Straight edges show the boundaries when they lie on this many lines, and their symmetry peaks this far above its
-// median. Round beads give too few, and a textured surface gives them at every phase.
+// Straight edges show the boundaries when they lie on this many lines, their symmetry peaks this far above its median,
+// and they are this fraction of all edges. Round beads give too few, and a textured surface gives them at every phase.
 const MIN_STRAIGHT_EDGE_FRACTION = 0.04;
 const MIN_STRAIGHT_LINE_COUNT = 5;
 const MIN_SYMMETRY_PEAK_RATIO = 4;
 const MAX_LINE_PHASE_ERROR = 0.15;
 
+// A hole or a code is also symmetric, so this odd power confines the search to where the colors change.
+const PROXIMITY_EXPONENT = 3;
+
 function findStraightEdges({ edges, sampleLuma }, pitch) {
     const testedEdges = listIndices(0, edges.length, MAX_TESTED_EDGE_COUNT).map((index) => edges[index]);
     return testedEdges.filter(({ x, y, polarity, contrast }) =>
         STRAIGHT_EDGE_OFFSETS.every((offset) => {
-            const change = sampleLuma(x + 0.75, y + offset * pitch) - sampleLuma(x - 0.75, y + offset * pitch);
+            const change =
+                sampleLuma(x + EDGE_HALF_WIDTH, y + offset * pitch) -
+                sampleLuma(x - EDGE_HALF_WIDTH, y + offset * pitch);
             return (polarity === 1 ? change : -change) > MIN_STRAIGHT_CONTRAST_RATIO * contrast;
         }),
     );
@@ -69,7 +75,7 @@ function findStraightEdgePhase(view, pitch, colorChangePhase) {
 function findBeadGapPhase(view, pitch, colorChangePhase) {
     return findHighestScoring(
         measureSymmetries(createUprightProfile(view.edges, view.width), pitch),
-        ({ phase, symmetry }) => symmetry * getProximity(phase, colorChangePhase),
+        ({ phase, symmetry }) => symmetry * getProximity(phase, colorChangePhase) ** PROXIMITY_EXPONENT,
     ).phase;
 }
 

@@ -46,21 +46,36 @@ function createPerspective(columnLines, rowLines) {
 }
 
 /** Returns the view in which both line families are parallel to the axes, with the `edges` of the column lines. */
-function rectifyColumns(image, region, columnLines, rowLines) {
+async function rectifyColumns(image, { region, columnLines, rowLines }, scheduler) {
     const perspective = createPerspective(columnLines, rowLines);
     const inverse = invertHomography(perspective);
-    const edges = columnLines.scan.scanlines.flatMap((scanline) =>
-        scanline.edges.map((edge) => {
-            const { x, y } = projectPoint(inverse, edge.x, scanline.y);
-            return { x, y, polarity: edge.polarity, contrast: edge.contrast, weight: edge.weight };
+    const { scanlines } = columnLines.scan;
+    const edges = [];
+    await scheduler.runSteps(scanlines.length, (index) =>
+        scanlines[index].edges.forEach((edge) => {
+            const { x, y } = projectPoint(inverse, edge.x, scanlines[index].y);
+            edges.push({ x, y, polarity: edge.polarity, contrast: edge.contrast, weight: edge.weight });
         }),
     );
     return createView(image, { ...region, homography: composeHomographies(region.homography, perspective), edges });
 }
 
+/** Returns the rectified view for the columns, and the same view transposed for the rows. */
+async function rectifyRegion(image, region, scheduler) {
+    const transposedRegion = transposeRegion(region);
+    const columnLines = await findColumnLines(createView(image, region), scheduler.createStage(0, 0.45));
+    const rowLines = await findColumnLines(createView(image, transposedRegion), scheduler.createStage(0.45, 0.9));
+    const transposedLines = { region: transposedRegion, columnLines: rowLines, rowLines: columnLines };
+    return [
+        await rectifyColumns(image, { region, columnLines, rowLines }, scheduler.createStage(0.9, 0.95)),
+        await rectifyColumns(image, transposedLines, scheduler.createStage(0.95, 1)),
+    ];
+}
+
 async function fitColumnSpacing(view, approximatePitch, scheduler) {
-    const pitch = refinePitch(createUprightProfile(view.edges, view.width), approximatePitch);
-    const phase = await findBoundaryPhase(view, pitch, scheduler);
+    const profile = createUprightProfile(view.edges, view.width);
+    const pitch = await refinePitch(profile, approximatePitch, scheduler.createStage(0, 0.5));
+    const phase = await findBoundaryPhase(view, pitch, scheduler.createStage(0.5, 1));
     // The lattice starts one cell before the view and ends after it, so that it includes the cells on the border.
     return { pitch, offset: (phase - 1) * pitch - view.width / 2, cellCount: Math.ceil(view.width / pitch) + 1 };
 }
@@ -71,14 +86,8 @@ async function fitColumnSpacing(view, approximatePitch, scheduler) {
  * `pitch` is the approximate cell size in pixels, and the counts cover the whole part, margins and legend included.
  */
 export async function fitLattice(image, cornerPoints, scheduler) {
-    const region = createRegion(cornerPoints);
-    const transposedRegion = transposeRegion(region);
-    const columnLines = await findColumnLines(createView(image, region), scheduler.createStage(0, 0.4));
-    const rowLines = await findColumnLines(createView(image, transposedRegion), scheduler.createStage(0.4, 0.8));
-    const columnView = rectifyColumns(image, region, columnLines, rowLines);
-    const rowView = rectifyColumns(image, transposedRegion, rowLines, columnLines);
-
-    const pitches = selectPitches([columnView, rowView]);
+    const [columnView, rowView] = await rectifyRegion(image, createRegion(cornerPoints), scheduler.createStage(0, 0.7));
+    const pitches = await selectPitches([columnView, rowView], scheduler.createStage(0.7, 0.8));
     if (pitches === null) {
         return null;
     }

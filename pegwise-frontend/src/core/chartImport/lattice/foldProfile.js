@@ -1,4 +1,5 @@
-import { findHighestScoring, listIndices } from '../statistics.js';
+import { mapInSteps } from '../mapInSteps.js';
+import { findHighestScoring, getSum, listIndices } from '../statistics.js';
 
 export const PHASE_BIN_COUNT = 48;
 
@@ -35,20 +36,24 @@ export function foldProfile(profile, pitch, approximatePitch = pitch) {
     });
 }
 
-function searchPitch(profile, { pitch, range, step }) {
+async function searchPitch(profile, { pitch, range, step }, scheduler) {
+    function scoreTrial(stepIndex) {
+        const trialPitch = pitch * (1 + stepIndex * step);
+        const energies = foldProfile(profile, trialPitch, pitch).map((weights) =>
+            getSum(weights.map((weight) => weight * weight)),
+        );
+        return { trialPitch, energy: getSum(energies) };
+    }
     const stepCount = Math.ceil(range / step);
-    const trialPitches = listIndices(-stepCount, stepCount + 1).map((index) => pitch * (1 + index * step));
-    const getEnergy = (weights) => weights.reduce((sum, weight) => sum + weight * weight, 0);
-    return findHighestScoring(trialPitches, (trialPitch) => {
-        const [fallingWeights, risingWeights] = foldProfile(profile, trialPitch, pitch);
-        return getEnergy(fallingWeights) + getEnergy(risingWeights);
-    });
+    const trials = await mapInSteps(listIndices(-stepCount, stepCount + 1), scoreTrial, scheduler);
+    return findHighestScoring(trials, ({ energy }) => energy).trialPitch;
 }
 
 /** Returns the fractional pitch near `pitch` at which the periods of `profile` coincide best. */
-export function refinePitch(profile, pitch) {
+export async function refinePitch(profile, pitch, scheduler) {
     const periodCount = profile[0].length / pitch;
-    const coarseStep = COARSE_DRIFT / periodCount;
-    const coarsePitch = searchPitch(profile, { pitch, range: PITCH_SEARCH_RANGE, step: coarseStep });
-    return searchPitch(profile, { pitch: coarsePitch, range: coarseStep, step: FINE_DRIFT / periodCount });
+    const coarseSearch = { pitch, range: PITCH_SEARCH_RANGE, step: COARSE_DRIFT / periodCount };
+    const coarsePitch = await searchPitch(profile, coarseSearch, scheduler.createStage(0, 0.7));
+    const fineSearch = { pitch: coarsePitch, range: coarseSearch.step, step: FINE_DRIFT / periodCount };
+    return searchPitch(profile, fineSearch, scheduler.createStage(0.7, 1));
 }

@@ -1,10 +1,9 @@
-import { getQuantile, listIndices } from '../statistics.js';
+import { getGoldenFraction, getQuantile, listIndices } from '../statistics.js';
 
-// A fixed count makes the cost grow with the width of the image instead of its area.
-const SCANLINE_COUNT = 160;
-
-// Stepping by the golden ratio spaces the scanlines irregularly, so that they never follow the period of the grid.
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+// A limited count makes the cost grow with the width of the image instead of its area. A dense chart needs fewer.
+const MAX_SCANLINE_COUNT = 160;
+const MIN_SCANLINE_COUNT = 40;
+const SUFFICIENT_EDGE_COUNT = 30_000;
 
 // An edge changes luma by at least this much, and by this multiple of the noise. The noise is a low quantile of the
 // change between adjacent pixels, because lines and codes cover half of a dense chart.
@@ -60,9 +59,14 @@ export async function scanEdges(view, scheduler) {
     const { width, height } = view;
     const minContrast = Math.max(MIN_EDGE_CONTRAST, NOISE_MULTIPLE * measureNoise(view));
     const scanlines = [];
-    await scheduler.runSteps(SCANLINE_COUNT, (index) => {
-        const y = Math.floor(((index + ((index * GOLDEN_RATIO) % 1)) * height) / SCANLINE_COUNT) + 0.5 - height / 2;
-        scanlines.push({ y, edges: findScanlineEdges(view, y, minContrast) });
+    let edgeCount = 0;
+    await scheduler.runSteps(MAX_SCANLINE_COUNT, (index) => {
+        if (index < MIN_SCANLINE_COUNT || edgeCount < SUFFICIENT_EDGE_COUNT) {
+            const y = Math.floor(getGoldenFraction(index) * height) + 0.5 - height / 2;
+            const edges = findScanlineEdges(view, y, minContrast);
+            scanlines.push({ y, edges });
+            edgeCount += edges.length;
+        }
     });
-    return { width, height, scanlines };
+    return { width, height, scanlines: scanlines.sort((a, b) => a.y - b.y) };
 }

@@ -1,3 +1,4 @@
+import { mapInSteps } from '../mapInSteps.js';
 import { findHighestScoring } from '../statistics.js';
 import { createUprightProfile } from './createEdgeProfile.js';
 import { findPitchCandidates } from './findPitchCandidates.js';
@@ -9,8 +10,16 @@ const MAX_ASPECT_RATIO = 1.35;
 const MIN_FIRST_PERIOD_RATIO = 0.6;
 
 // Multiples of the pitch score at least as well as the pitch, so the smallest pair above this share of the best wins.
-const MIN_RELATIVE_SCORE = 0.3;
+const MIN_RELATIVE_SCORE = 0.4;
 const MIN_SCORE = 0.12;
+
+// A better pair overrules a smaller one when it is this far from a whole multiple, or its first period ratio
+// is this much higher.
+const MAX_MULTIPLE_ERROR = 0.12;
+const MIN_PERIOD_RATIO_GAIN = 1 / 3;
+
+// A pitch up to the size of a JPEG block that only weak edges show is an artifact of compression.
+const MAX_ARTIFACT_PITCH = 8.1;
 
 // The squares of a checkerboard background differ by less than this in luma, and up to four of them span a cell.
 const MAX_CHECKERBOARD_CONTRAST = 64;
@@ -34,11 +43,12 @@ function createPair(column, row) {
 }
 
 /** Returns the combinations of a column pitch and a row pitch at which the edges above `minContrast` repeat. */
-function listPitchPairs(views, minContrast) {
-    const [columnCandidates, rowCandidates] = views.map(({ edges, width }) => {
+async function listPitchPairs(views, minContrast, scheduler) {
+    function findCandidates({ edges, width }) {
         const includedEdges = edges.filter(({ contrast }) => contrast > minContrast);
         return findPitchCandidates(createUprightProfile(includedEdges, width));
-    });
+    }
+    const [columnCandidates, rowCandidates] = await mapInSteps(views, findCandidates, scheduler);
     return columnCandidates.flatMap((column) =>
         rowCandidates
             .filter((row) => getSizeRatio(column.pitch, row.pitch) < MAX_ASPECT_RATIO)
@@ -47,10 +57,21 @@ function listPitchPairs(views, minContrast) {
     );
 }
 
+/** Returns whether `other` is a few times larger and repeats better, and either more evenly or out of step. */
+function isContradictedBy(pair, other) {
+    const ratio = other.size / pair.size;
+    const isNearby = ratio > MAX_ASPECT_RATIO && ratio < MAX_CHECKERBOARD_RATIO;
+    const isOutOfStep = Math.abs(ratio - Math.round(ratio)) > MAX_MULTIPLE_ERROR;
+    const isMoreEven = other.firstPeriodRatio - pair.firstPeriodRatio > MIN_PERIOD_RATIO_GAIN;
+    return isNearby && other.score > pair.score && (isOutOfStep || isMoreEven);
+}
+
 function findFundamentalPair(pairs) {
     const periodicPairs = pairs.filter(({ firstPeriodRatio }) => firstPeriodRatio > MIN_FIRST_PERIOD_RATIO);
     const minScore = MIN_RELATIVE_SCORE * Math.max(...periodicPairs.map(({ score }) => score));
-    const strongPairs = periodicPairs.filter(({ score }) => score >= minScore);
+    const strongPairs = periodicPairs.filter(
+        (pair) => pair.score >= minScore && !periodicPairs.some((other) => isContradictedBy(pair, other)),
+    );
     const minSize = Math.min(...strongPairs.map(({ size }) => size));
     const smallestPairs = strongPairs.filter(({ size }) => size < minSize * MAX_ASPECT_RATIO);
     return findHighestScoring(smallestPairs, ({ score }) => score);
@@ -71,10 +92,10 @@ function findPairOverCheckerboard(pair, strongEdgePairs) {
  * Returns the approximate `[columnPitch, rowPitch]` in pixels, or `null` when the edges do not repeat.
  * `views` holds the rectified `{ edges, width }` of both axes.
  */
-export function selectPitches(views) {
-    const pair = findFundamentalPair(listPitchPairs(views, 0));
-    const strongEdgePairs = listPitchPairs(views, MAX_CHECKERBOARD_CONTRAST);
-    if (pair === null) {
+export async function selectPitches(views, scheduler) {
+    const pair = findFundamentalPair(await listPitchPairs(views, 0, scheduler.createStage(0, 0.5)));
+    const strongEdgePairs = await listPitchPairs(views, MAX_CHECKERBOARD_CONTRAST, scheduler.createStage(0.5, 1));
+    if (pair === null || (pair.size <= MAX_ARTIFACT_PITCH && strongEdgePairs.length === 0)) {
         return findFundamentalPair(strongEdgePairs)?.pitches ?? null;
     }
     return (findPairOverCheckerboard(pair, strongEdgePairs) ?? pair).pitches;

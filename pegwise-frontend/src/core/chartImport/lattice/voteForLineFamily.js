@@ -1,3 +1,4 @@
+import { mapInSteps } from '../mapInSteps.js';
 import { listIndices } from '../statistics.js';
 
 // Tiles are small enough that converging lines are nearly parallel inside one.
@@ -68,12 +69,8 @@ function countVotes(tiles, slope, convergence) {
 /** Returns the approximate line family `{ slope, convergence }` that agrees best with the local edge directions. */
 export async function voteForLineFamily(scan, scheduler) {
     const binWidth = Math.ceil(Math.max(scan.width, scan.height) / TILES_PER_AXIS / BIN_COUNT);
-    const tiles = splitIntoTiles(scan);
-    const scoredTiles = [];
-    await scheduler.createStage(0, 0.8).runSteps(tiles.length, (index) => {
-        const { x, y, points } = tiles[index];
-        scoredTiles.push({ x, y, slopeScores: scoreSlopes(points, binWidth) });
-    });
+    const scoreTile = ({ x, y, points }) => ({ x, y, slopeScores: scoreSlopes(points, binWidth) });
+    const scoredTiles = await mapInSteps(splitIntoTiles(scan), scoreTile, scheduler.createStage(0, 0.8));
 
     let best = { slope: 0, convergence: 0, voteCount: 0 };
     await scheduler.createStage(0.8, 1).runSteps(SLOPE_COUNT, (slopeIndex) => {

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { detectChartGrid } from '../../../core/chartImport/detectChartGrid.js';
-import { estimateCellCounts } from '../../../core/chartImport/estimateCellCounts.js';
+import { fitGridToCorners } from '../../../core/chartImport/fitGridToCorners.js';
 import { createManualGrid } from '../../../core/chartImport/gridEditing.js';
 import { useAsyncTask } from '../../../hooks/useAsyncTask.js';
 
@@ -25,18 +25,18 @@ export function useChartGrid(image) {
     const detectGrid = useCallback((options) => detectChartGrid(image, options), [image]);
     const detection = useAsyncTask(image && !isDetectionCancelled ? detectGrid : null);
     const countCells = useCallback(
-        (options) => estimateCellCounts(image, edit.grid.cornerPoints, options),
+        (options) => fitGridToCorners(image, edit.grid.cornerPoints, options),
         [image, edit],
     );
     const counting = useAsyncTask(edit?.shouldCount ? countCells : null);
-    const estimatedCounts = edit?.shouldCount && !counting.isPending ? counting.value : null;
+    const fittedGrid = edit?.shouldCount && !counting.isPending ? counting.value : null;
 
     const grid = useMemo(() => {
         if (edit) {
-            return { ...edit.grid, ...estimatedCounts };
+            return fittedGrid ?? edit.grid;
         }
         return image && !detection.isPending ? (detection.value ?? createManualGrid(image)) : null;
-    }, [image, edit, estimatedCounts, detection.isPending, detection.value]);
+    }, [image, edit, fittedGrid, detection.isPending, detection.value]);
 
     return {
         grid,

@@ -21,12 +21,10 @@ function listChoices(color, palette) {
     const getDifference = (other) => getColorDifference(color.lab, other.lab);
     const otherChartColors = palette.filter((other) => other !== color);
     const brandColors = getCandidateColors({ brandId: color.brandId, kitId: ALL_COLORS_KIT_ID });
+    const unusedColors = brandColors.filter((other) => !palette.includes(other));
     return {
         mergeColors: otherChartColors.sort((a, b) => getDifference(a) - getDifference(b)).slice(0, COLUMN_COUNT),
-        similarColors: findSimilarColors(
-            color,
-            brandColors.filter((other) => !palette.includes(other)),
-        ),
+        similarColors: findSimilarColors(color, unusedColors).map((match) => match.color),
     };
 }
 

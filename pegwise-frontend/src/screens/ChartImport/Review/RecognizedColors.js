@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import BrandPicker from '../../../components/BrandPicker.js';
 import CardList from '../../../components/CardList.js';
 import ColorSummary from '../../../components/ColorSummary.js';
 import EmptyState from '../../../components/EmptyState.js';
@@ -17,27 +18,34 @@ import CorrectColorSheet from './CorrectColorSheet.js';
 
 function ColorRow({ color, beadCount, onPress }) {
     const { getText } = useLocalization();
+    const countText = getText('common.beadCount', { count: beadCount });
 
     return (
-        <Touchable onPress={onPress} style={styles.row}>
-            <ColorSummary color={color} detail={getText('common.beadCount', { count: beadCount })} />
+        <Touchable
+            aria-label={`${color.code}, ${countText}`}
+            accessibilityHint={getText('chartImport.review.rowHint')}
+            onPress={onPress}
+            style={styles.row}
+        >
+            <ColorSummary color={color} />
+            <Text variant="label" color="textSecondary">
+                {countText}
+            </Text>
             <ChevronRight size={sizes.icon} color={colors.textSecondary} />
         </Touchable>
     );
 }
 
-function ListHeader({ materials }) {
+function ListHeader({ materials, recognition }) {
     const { getText } = useLocalization();
     const beadCounts = materials.map(({ beadCount }) => beadCount);
 
     return (
         <View style={styles.header}>
-            <Text variant="label" isBold>
+            <Text variant="label" isBold style={styles.headerItem}>
                 {formatBeadTotals(beadCounts, getText)}
             </Text>
-            <Text variant="caption" color="textSecondary">
-                {getText('chartImport.review.listHint')}
-            </Text>
+            <BrandPicker brandId={recognition.brandId} onChange={recognition.setBrandId} style={styles.headerItem} />
         </View>
     );
 }
@@ -73,7 +81,7 @@ export default function RecognizedColors({ recognition, onAdjustGrid, children }
                 getItemKey={({ color }) => color.code}
                 renderRow={(material) => <ColorRow {...material} onPress={() => setSelectedMaterial(material)} />}
                 header={children}
-                cardHeader={materials.length > 0 && <ListHeader materials={materials} />}
+                cardHeader={materials.length > 0 && <ListHeader materials={materials} recognition={recognition} />}
                 emptyContent={
                     <EmptyState
                         icon={ScanLine}
@@ -97,13 +105,13 @@ export default function RecognizedColors({ recognition, onAdjustGrid, children }
 }
 
 const styles = StyleSheet.create({
-    header: {
+    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+    headerItem: { flex: 1 },
+    row: {
+        minHeight: sizes.buttonHeight,
         flexDirection: 'row',
-        flexWrap: 'wrap',
         alignItems: 'center',
-        justifyContent: 'space-between',
-        columnGap: spacing.md,
-        paddingVertical: spacing.md,
+        gap: spacing.xs,
+        paddingVertical: spacing.sm,
     },
-    row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
 });

@@ -1,27 +1,27 @@
 import { StyleSheet } from 'react-native';
-import BrandPicker from '../../../components/BrandPicker.js';
 import ListCard from '../../../components/ListCard.js';
-import ListRow from '../../../components/ListRow.js';
 import Notice from '../../../components/Notice.js';
+import SegmentedControl from '../../../components/SegmentedControl.js';
 import SwitchRow from '../../../components/SwitchRow.js';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
+import { spacing } from '../../../styles/tokens.js';
 
-export default function ReviewOptions({ recognition, hasOutlines, onOutlinesChange }) {
+const VIEWS = ['beads', 'chart'];
+
+export default function ReviewOptions({ recognition, view, onViewChange, hasOutlines, onOutlinesChange }) {
     const { getText } = useLocalization();
     const doubtfulCount = recognition.doubtfulCellIndices.length;
 
     return (
         <>
+            <SegmentedControl
+                label={getText('chartImport.review.viewLabel')}
+                options={VIEWS.map((value) => ({ value, label: getText(`chartImport.review.views.${value}`) }))}
+                value={view}
+                onChange={onViewChange}
+            />
             <Notice tone="warning" message={getText('chartImport.review.verify')} />
-            <ListCard>
-                <ListRow title={getText('common.brand')} isCompact>
-                    <BrandPicker
-                        brandId={recognition.brandId}
-                        onChange={recognition.setBrandId}
-                        isLabelHidden
-                        style={styles.picker}
-                    />
-                </ListRow>
+            <ListCard style={styles.card}>
                 {doubtfulCount > 0 && (
                     <SwitchRow
                         title={getText('chartImport.review.doubtful', { count: doubtfulCount })}
@@ -42,5 +42,5 @@ export default function ReviewOptions({ recognition, hasOutlines, onOutlinesChan
 }
 
 const styles = StyleSheet.create({
-    picker: { flex: 2 },
+    card: { paddingHorizontal: spacing.md },
 });

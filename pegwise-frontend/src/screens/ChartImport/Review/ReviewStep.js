@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import AppliedInsets from '../../../components/AppliedInsets.js';
 import Footer from '../../../components/Footer.js';
 import LoadingState from '../../../components/LoadingState.js';
-import SegmentedControl from '../../../components/SegmentedControl.js';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import ChartErrorState from '../ChartErrorState.js';
@@ -11,8 +10,6 @@ import CreatePatternButton from './CreatePatternButton.js';
 import RecognizedColors from './RecognizedColors.js';
 import ReviewCanvas from './ReviewCanvas.js';
 import ReviewOptions from './ReviewOptions.js';
-
-const VIEWS = ['beads', 'chart'];
 
 /** `recognition` comes from `useChartPattern`. */
 export default function ReviewStep({ imageFile, image, grid, recognition, onBack }) {
@@ -50,20 +47,15 @@ export default function ReviewStep({ imageFile, image, grid, recognition, onBack
             <View style={isLandscape ? { width: sidePaneWidth } : styles.lowerPane}>
                 <AppliedInsets isBottomApplied>
                     <RecognizedColors recognition={recognition} onAdjustGrid={onBack}>
-                        <SegmentedControl
-                            label={getText('chartImport.review.viewLabel')}
-                            options={VIEWS.map((value) => ({
-                                value,
-                                label: getText(`chartImport.review.views.${value}`),
-                            }))}
-                            value={view}
-                            onChange={setView}
-                        />
-                        <ReviewOptions
-                            recognition={recognition}
-                            hasOutlines={hasOutlines}
-                            onOutlinesChange={setHasOutlines}
-                        />
+                        {pattern.palette.length > 0 && (
+                            <ReviewOptions
+                                recognition={recognition}
+                                view={view}
+                                onViewChange={setView}
+                                hasOutlines={hasOutlines}
+                                onOutlinesChange={setHasOutlines}
+                            />
+                        )}
                     </RecognizedColors>
                 </AppliedInsets>
                 <Footer>

@@ -3,6 +3,7 @@ import { useSettings } from '../../../contexts/SettingsContext.js';
 import { getCandidateColors } from '../../../core/catalog/getCandidateColors.js';
 import { ALL_COLORS_KIT_ID } from '../../../core/catalog/kits.js';
 import { createChartPattern } from '../../../core/chartImport/createChartPattern.js';
+import { detectChartBrand } from '../../../core/chartImport/detectChartBrand.js';
 import { matchChartColors } from '../../../core/chartImport/matchChartColors.js';
 import { readChartColors } from '../../../core/chartImport/readChartColors.js';
 import { useAsyncTask } from '../../../hooks/useAsyncTask.js';
@@ -12,13 +13,21 @@ import { useAsyncTask } from '../../../hooks/useAsyncTask.js';
  * read once per grid, so a change of brand or color applies at once. `pattern` is `null` until `grid` has been read.
  */
 export function useChartPattern(image, grid) {
-    const [brandId, setBrandId] = useState(useSettings().settings.brandId);
+    const defaultBrandId = useSettings().settings.brandId;
+    const [selectedBrandId, setBrandId] = useState(null);
     const [shouldMergeIsolatedCells, setShouldMergeIsolatedCells] = useState(false);
     const [corrections, setCorrections] = useState(new Map());
 
-    const readColors = useCallback((options) => readChartColors(image, grid, options), [image, grid]);
+    const readColors = useCallback(
+        async (options) => {
+            const colors = await readChartColors(image, grid, options);
+            return { ...colors, brandId: await detectChartBrand(colors.chartColors, { ...options, defaultBrandId }) };
+        },
+        [image, grid, defaultBrandId],
+    );
     const readingTask = useAsyncTask(grid ? readColors : null);
     const reading = grid && !readingTask.isPending ? readingTask.value : null;
+    const brandId = selectedBrandId ?? reading?.brandId;
 
     const matchColors = useCallback(
         async ({ signal }) => {
