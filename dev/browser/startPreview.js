@@ -4,6 +4,7 @@ import { BackHandler, Linking } from 'react-native';
 import DevApp from '../DevApp.js';
 import AutomatedApp from './AutomatedApp.js';
 import { createBrowserServices } from './createBrowserServices.js';
+import { emulateFontScale } from './emulateFontScale.js';
 import { installFallbackFont } from './installFallbackFont.js';
 import { openFileStore } from './openFileStore.js';
 
@@ -31,7 +32,11 @@ export async function startPreview() {
     const fileStore = await openFileStore();
     deleteTemporaryFiles(fileStore);
 
-    if (new URLSearchParams(location.search).has('automation')) {
+    const searchParams = new URLSearchParams(location.search);
+    if (searchParams.has('fontScale')) {
+        emulateFontScale(Number(searchParams.get('fontScale')));
+    }
+    if (searchParams.has('automation')) {
         registerRootComponent(() => <AutomatedApp fileStore={fileStore} />);
     } else {
         const services = createBrowserServices(fileStore);

@@ -30,8 +30,14 @@ function waitForPreview(page, loadPage) {
 }
 
 /** Loads the preview at `url` in a new page, and returns the functions that operate it as a user of `language`. */
-export async function createPreviewDriver(browser, { url, language = 'en', ...contextOptions }) {
-    const context = await browser.newContext({ locale: language, hasTouch: true, ...contextOptions });
+export async function createPreviewDriver(browser, { url, language = 'en', fontScale = 1, ...contextOptions }) {
+    const isTextScaled = fontScale !== 1;
+    const context = await browser.newContext({
+        locale: language,
+        hasTouch: true,
+        isMobile: isTextScaled,
+        ...contextOptions,
+    });
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
     // The development server's sockets would reload the page whenever a source file changes.
     await context.routeWebSocket(/.*/, () => {});
@@ -40,7 +46,8 @@ export async function createPreviewDriver(browser, { url, language = 'en', ...co
     const consoleErrors = [];
     page.on('console', (message) => message.type() === 'error' && consoleErrors.push(message.text()));
     page.on('pageerror', (error) => consoleErrors.push(error.stack || error.message));
-    await waitForPreview(page, (options) => page.goto(new URL('?automation', url).href, options));
+    const query = isTextScaled ? `?automation&fontScale=${fontScale}` : '?automation';
+    await waitForPreview(page, (options) => page.goto(new URL(query, url).href, options));
 
     const getText = createTextGetter(language);
 

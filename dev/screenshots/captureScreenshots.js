@@ -1,5 +1,5 @@
 // Usage: npm run screenshots -- [name filter...] [--size 390x844]... [--language en]... [--scale 2]
-//                               [--images DIRECTORY] [--url URL] [--output DIRECTORY]
+//                               [--font-scale 1.5] [--images DIRECTORY] [--url URL] [--output DIRECTORY]
 import { mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -18,6 +18,7 @@ const { values, positionals: nameFilters } = parseArgs({
         size: { type: 'string', multiple: true, default: DEFAULT_SIZE_NAMES },
         language: { type: 'string', multiple: true, default: ['en', 'zh-Hans'] },
         scale: { type: 'string', default: '1' },
+        'font-scale': { type: 'string', default: '1' },
         images: { type: 'string' },
         url: { type: 'string' },
         output: { type: 'string', default: path.resolve(import.meta.dirname, '../output/screenshots') },
@@ -42,7 +43,12 @@ async function loadScenarios() {
 }
 
 async function captureLanguage(browser, { url, language, scenarios }) {
-    const driver = await createPreviewDriver(browser, { url, language, deviceScaleFactor: Number(values.scale) });
+    const driver = await createPreviewDriver(browser, {
+        url,
+        language,
+        fontScale: Number(values['font-scale']),
+        deviceScaleFactor: Number(values.scale),
+    });
     const runScenario = await createScenarioRunner(driver, {
         language,
         windowSizes: values.size.map(parseWindowSize),

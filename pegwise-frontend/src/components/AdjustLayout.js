@@ -24,5 +24,5 @@ export default function AdjustLayout({ editor, controls }) {
 const styles = StyleSheet.create({
     layout: { flex: 1 },
     editor: { flex: 1, backgroundColor: colors.surfaceInverse },
-    controls: { backgroundColor: colors.surface },
+    controls: { flexShrink: 1, backgroundColor: colors.surface },
 });
