@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { useProjects } from '../../contexts/ProjectsContext.js';
+import { updateBoardSettings } from '../../core/boards/buildPosition.js';
 import { generateProjectPattern } from '../../core/conversion/generateProjectPattern.js';
 import { useLossConfirmation } from '../../hooks/useLossConfirmation.js';
 import { useProjectCreation } from '../../hooks/useProjectCreation.js';
@@ -47,10 +48,7 @@ export function usePatternSaving({ source, conversion, board, pattern }) {
     }
 
     function updateBoard() {
-        const isBoardResized = board.boardW !== project.boardW || board.boardH !== project.boardH;
-        if (isBoardResized || board.pegPitchMm !== project.pegPitchMm) {
-            session.updateProject({ ...board, buildPosition: isBoardResized ? null : project.buildPosition });
-        }
+        updateBoardSettings(session, board);
         openNextScreen(projectId);
     }
 
