@@ -42,7 +42,11 @@ function renderProjectRoute({ route, children }) {
 
 function getScreenOptions({ route }) {
     // iOS 26 starts the back swipe anywhere on the screen by default, which takes over sliders and canvas drags.
-    return { headerShown: false, fullScreenGestureEnabled: false, animation: route.params?.isTabSwitch ? 'none' : 'default' };
+    return {
+        headerShown: false,
+        fullScreenGestureEnabled: false,
+        animation: route.params?.isTabSwitch ? 'none' : 'default',
+    };
 }
 
 function RootStack() {

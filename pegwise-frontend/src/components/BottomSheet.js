@@ -1,16 +1,13 @@
 import CloseIcon from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-    SlideInDown,
-    SlideOutDown,
-    useAnimatedStyle,
-    useSharedValue,
-    withTiming,
-} from 'react-native-reanimated';
+import Animated, { SlideOutDown, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useLocalization } from '../contexts/LocalizationContext.js';
 import { useWindowInsets } from '../contexts/OverlayContext.js';
+import { useKeyboardOwner } from '../hooks/useKeyboardOwner.js';
+import { useLayout } from '../hooks/useLayout.js';
 import { ANIMATION_DURATION_MS, colors, radii, sizes, spacing } from '../styles/tokens.js';
 import BottomSheetBody from './BottomSheetBody.js';
 import IconButton from './IconButton.js';
@@ -19,20 +16,26 @@ import Text from './Text.js';
 
 const DISMISS_DISTANCE = 80;
 
-/** Returns the gesture that drags the sheet down and calls `onClose` past `DISMISS_DISTANCE`, and its style. */
-function useDismissGesture(onClose) {
-    const dragDistance = useSharedValue(0);
-    const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
+/** Returns the style that slides the sheet in, and the gesture that drags it down and calls `onClose`. */
+function useSheetMotion(onClose) {
+    const translationY = useSharedValue(useLayout().height);
+    const motionStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translationY.get() }] }));
+
+    // An `entering` animation would end at the position of the first layout, which a growing list changes.
+    useEffect(() => {
+        translationY.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
+    }, [translationY]);
+
     const dragGesture = Gesture.Pan()
         .activeOffsetY(spacing.md)
-        .onUpdate((event) => dragDistance.set(Math.max(0, event.translationY)))
+        .onUpdate((event) => translationY.set(Math.max(0, event.translationY)))
         .onEnd((event) => {
             if (event.translationY > DISMISS_DISTANCE) {
                 scheduleOnRN(onClose);
             }
-            dragDistance.set(withTiming(0));
+            translationY.set(withTiming(0));
         });
-    return { dragGesture, dragStyle };
+    return { dragGesture, motionStyle };
 }
 
 /** A sheet that is open while it is mounted. Pass `isScrollable={false}` when `children` scroll themselves. */
@@ -49,7 +52,12 @@ export default function BottomSheet({
 }) {
     const { getText } = useLocalization();
     const insets = useWindowInsets();
-    const { dragGesture, dragStyle } = useDismissGesture(onClose);
+    const { isCompactHeight } = useLayout();
+    const { dragGesture, motionStyle } = useSheetMotion(onClose);
+    // The height above the keyboard goes to the inputs and the footer first.
+    const isKeyboardOpen = useKeyboardOwner() === 'overlay';
+    const isHeaderHidden = isKeyboardOpen && isCompactHeight;
+    const paddingBottom = isKeyboardOpen ? 0 : Math.max(insets.bottom, spacing.sm);
     const overlayPadding = {
         paddingTop: insets.top + spacing.md,
         paddingLeft: insets.left,
@@ -59,19 +67,14 @@ export default function BottomSheet({
     return (
         <Overlay onClose={onClose} style={[styles.overlay, overlayPadding]}>
             <Animated.View
-                entering={SlideInDown.duration(ANIMATION_DURATION_MS)}
                 exiting={SlideOutDown.duration(ANIMATION_DURATION_MS)}
                 style={[styles.frame, isFullHeight && styles.fullHeight]}
             >
-                <Animated.View
-                    role="dialog"
-                    aria-label={title}
-                    style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.sm) }, dragStyle]}
-                >
+                <Animated.View role="dialog" aria-label={title} style={[styles.sheet, { paddingBottom }, motionStyle]}>
                     <GestureDetector gesture={dragGesture}>
                         <View collapsable={false}>
                             <View style={styles.handle} />
-                            <View style={styles.header}>
+                            <View style={[styles.header, isHeaderHidden && styles.hidden]}>
                                 {leading}
                                 <View style={styles.titles}>
                                     <Text role="heading" variant="title" numberOfLines={2}>
@@ -87,7 +90,7 @@ export default function BottomSheet({
                             </View>
                         </View>
                     </GestureDetector>
-                    <BottomSheetBody preview={preview} footer={footer} isScrollable={isScrollable}>
+                    <BottomSheetBody preview={!isKeyboardOpen && preview} footer={footer} isScrollable={isScrollable}>
                         {children}
                     </BottomSheetBody>
                 </Animated.View>
@@ -122,5 +125,6 @@ const styles = StyleSheet.create({
         padding: spacing.sm,
         paddingLeft: spacing.lg,
     },
+    hidden: { display: 'none' },
     titles: { flex: 1 },
 });

@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout.js';
 import { spacing } from '../styles/tokens.js';
+import FormScrollView from './FormScrollView.js';
 
 /**
  * Keeps `preview` above the scrolling `children` and `footer` below them. In a short window, `preview` and `footer`
@@ -21,9 +22,7 @@ export default function BottomSheetBody({ preview, footer, isScrollable, childre
             )}
             <View style={hasSideColumn ? styles.fill : styles.flexible}>
                 {isScrollable ? (
-                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                        {children}
-                    </ScrollView>
+                    <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
                 ) : (
                     <View style={[styles.content, styles.flexible]}>{children}</View>
                 )}

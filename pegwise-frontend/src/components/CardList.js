@@ -2,6 +2,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../styles/tokens.js';
 import Divider from './Divider.js';
+import { renderFormScrollView } from './FormScrollView.js';
 
 /**
  * A scrolling pane for a card with too many rows to mount at once. From the top: `header`, the card (`cardHeader`, then
@@ -33,7 +34,7 @@ export default function CardList({ items, getItemKey, renderRow, header, cardHea
                     {footer}
                 </View>
             }
-            keyboardShouldPersistTaps="handled"
+            renderScrollComponent={renderFormScrollView}
             // Android would detach a focused input that the keyboard pushes out of view, which closes the keyboard.
             removeClippedSubviews={false}
             contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}

@@ -1,8 +1,9 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useWindowInsets } from '../contexts/OverlayContext.js';
 import { ANIMATION_DURATION_MS, colors, radii, sizes, spacing } from '../styles/tokens.js';
 import Button from './Button.js';
+import FormScrollView from './FormScrollView.js';
 import Overlay from './Overlay.js';
 import Text from './Text.js';
 
@@ -19,11 +20,7 @@ export default function Dialog({ title, message, actions, onClose, children }) {
                 style={styles.dialog}
             >
                 <View style={styles.stripes} />
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    alwaysBounceVertical={false}
-                    contentContainerStyle={styles.content}
-                >
+                <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
                     <Text role="heading" variant="title">
                         {title}
                     </Text>
@@ -34,7 +31,7 @@ export default function Dialog({ title, message, actions, onClose, children }) {
                             <Button key={action.label} style={styles.action} {...action} />
                         ))}
                     </View>
-                </ScrollView>
+                </FormScrollView>
             </Animated.View>
         </Overlay>
     );

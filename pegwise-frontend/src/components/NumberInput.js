@@ -1,5 +1,5 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { MAX_FONT_SCALE } from '../styles/tokens.js';
+import { StyleSheet } from 'react-native';
+import { useFontScale } from '../hooks/useFontScale.js';
 import TextField from './TextField.js';
 
 const MIN_WIDTH = 64;
@@ -7,8 +7,7 @@ const DIGIT_WIDTH = 12;
 
 /** A numeric `TextField` that fits the values of `range`. The caller parses `text` with `parseNumberInput`. */
 export default function NumberInput({ text, range, style, ...fieldProps }) {
-    const { fontScale } = useWindowDimensions();
-    const textWidth = String(range.max).length * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+    const textWidth = String(range.max).length * DIGIT_WIDTH * useFontScale();
 
     return (
         <TextField

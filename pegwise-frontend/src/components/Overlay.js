@@ -3,6 +3,7 @@ import { useEffect, useId } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { OVERLAY_HOST_NAME, useOverlayStack } from '../contexts/OverlayContext.js';
+import { useSnackbar } from '../contexts/SnackbarContext.js';
 import { useHardwareBack } from '../hooks/useHardwareBack.js';
 import { ANIMATION_DURATION_MS, colors } from '../styles/tokens.js';
 
@@ -13,12 +14,15 @@ import { ANIMATION_DURATION_MS, colors } from '../styles/tokens.js';
 export default function Overlay({ onClose, style, children }) {
     const overlayId = useId();
     const { topOverlayId, registerOverlay } = useOverlayStack();
+    const { dismissSnackbar } = useSnackbar();
     useHardwareBack(onClose);
 
     useEffect(() => {
+        // Either one would cover the buttons of the overlay.
         Keyboard.dismiss();
+        dismissSnackbar();
         return registerOverlay(overlayId);
-    }, [overlayId, registerOverlay]);
+    }, [overlayId, registerOverlay, dismissSnackbar]);
 
     return (
         <Portal hostName={OVERLAY_HOST_NAME} name={overlayId}>

@@ -1,6 +1,7 @@
 import { PortalHost } from '@gorhom/portal';
 import { StyleSheet, View } from 'react-native';
-import { OVERLAY_HOST_NAME, SNACKBAR_HOST_NAME, useOverlayStack } from '../contexts/OverlayContext.js';
+import { OVERLAY_HOST_NAME, useOverlayStack } from '../contexts/OverlayContext.js';
+import SnackbarHost from './SnackbarHost.js';
 
 /** Draws the overlays and snackbars above `children`, which screen readers skip while an overlay is open. */
 export default function OverlayHost({ children }) {
@@ -12,7 +13,7 @@ export default function OverlayHost({ children }) {
                 {children}
             </View>
             <PortalHost name={OVERLAY_HOST_NAME} />
-            <PortalHost name={SNACKBAR_HOST_NAME} />
+            <SnackbarHost />
         </View>
     );
 }

@@ -14,7 +14,7 @@ export default function OwnedCountText({ color }) {
             variant="caption"
             align="center"
             isBold={ownedCount > 0}
-            color={ownedCount > 0 ? 'success' : 'textSecondary'}
+            color={ownedCount > 0 ? 'successText' : 'textSecondary'}
         >
             {getText('colorPicker.ownedCount', { ownedCount })}
         </Text>

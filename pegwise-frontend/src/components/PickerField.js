@@ -123,6 +123,7 @@ const styles = StyleSheet.create({
     },
     texts: { flexGrow: 1, flexShrink: 1 },
     disabled: { opacity: opacities.disabled },
-    transparentPicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+    // TalkBack skips a view whose opacity is 0.
+    transparentPicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0.002 },
     wheelItem: { color: colors.textPrimary },
 });

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../contexts/LocalizationContext.js';
 import { useOpenProject } from '../contexts/OpenProjectContext.js';
+import { useKeyboardOwner } from '../hooks/useKeyboardOwner.js';
 import { useLayout } from '../hooks/useLayout.js';
 import { resetToRoute } from '../utilities/resetToRoute.js';
 import AppliedInsets from './AppliedInsets.js';
@@ -24,8 +25,9 @@ export default function ProjectScreen({
     const { getText } = useLocalization();
     const { isTwoPane } = useLayout();
     const { project } = useOpenProject();
+    const isKeyboardOpen = useKeyboardOwner() === 'screen';
     const hasRail = isTwoPane && !isFullScreen;
-    const hasBottomBar = !isTwoPane && !isFullScreen && !isBottomBarHidden;
+    const hasBottomBar = !isTwoPane && !isFullScreen && !isBottomBarHidden && !isKeyboardOpen;
 
     function selectTab(routeName) {
         if (routeName !== route.name) {

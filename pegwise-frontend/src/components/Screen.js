@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardOwner } from '../hooks/useKeyboardOwner.js';
 import { colors } from '../styles/tokens.js';
 import AppliedInsets from './AppliedInsets.js';
 import DiagonalBackdrop from './DiagonalBackdrop.js';
@@ -22,6 +23,7 @@ export default function Screen({
 }) {
     const navigation = useNavigation();
     const insets = useSafeAreaInsets();
+    const keyboardOwner = useKeyboardOwner();
     const bodyPadding = {
         paddingTop: isHeaderHidden ? insets.top : 0,
         paddingLeft: insets.left,
@@ -29,7 +31,7 @@ export default function Screen({
     };
 
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <KeyboardAvoidingView behavior="padding" enabled={keyboardOwner !== 'overlay'} style={styles.screen}>
             {!isHeaderHidden && (
                 <Header
                     title={title}
@@ -41,7 +43,7 @@ export default function Screen({
             )}
             <View style={[styles.body, bodyPadding]}>
                 {hasBackdrop && <DiagonalBackdrop />}
-                <AppliedInsets isBottomApplied={false}>{children}</AppliedInsets>
+                <AppliedInsets isBottomApplied={keyboardOwner === 'screen'}>{children}</AppliedInsets>
             </View>
         </KeyboardAvoidingView>
     );

@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../styles/tokens.js';
 import Footer from './Footer.js';
+import FormScrollView from './FormScrollView.js';
 
 /** A padded, centered, scrolling column, with `footer` fixed below it. */
 export default function ScrollPane({ footer, maxWidth = sizes.maxFormWidth, children, ...scrollViewProps }) {
@@ -10,13 +11,9 @@ export default function ScrollPane({ footer, maxWidth = sizes.maxFormWidth, chil
 
     return (
         <View style={styles.pane}>
-            <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.content, { maxWidth, paddingBottom }]}
-                {...scrollViewProps}
-            >
+            <FormScrollView contentContainerStyle={[styles.content, { maxWidth, paddingBottom }]} {...scrollViewProps}>
                 {children}
-            </ScrollView>
+            </FormScrollView>
             {footer && <Footer>{footer}</Footer>}
         </View>
     );

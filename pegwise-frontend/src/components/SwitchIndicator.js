@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
         width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
         padding: TRACK_PADDING,
         borderRadius: radii.pill,
-        backgroundColor: colors.borderStrong,
+        backgroundColor: colors.switchTrack,
     },
     activeTrack: { backgroundColor: colors.success },
     thumb: {

@@ -1,5 +1,5 @@
 import { createContext, use, useMemo } from 'react';
-import SaveErrorSnackbar from '../components/SaveErrorSnackbar.js';
+import DataResetDialog from '../components/DataResetDialog.js';
 import { applyCountDeltas, getOwnedCount } from '../core/inventory/ownedCounts.js';
 import { useStoredValue } from '../hooks/useStoredValue.js';
 import { inventoryRepository } from '../storage/inventoryRepository.js';
@@ -24,7 +24,7 @@ function createInventoryActions(updateInventory) {
 const InventoryContext = createContext(null);
 
 export function InventoryProvider({ children }) {
-    const { value: inventory, updateValue, hasSaveError, retrySave } = useStoredValue(inventoryRepository);
+    const { value: inventory, isReset, updateValue } = useStoredValue(inventoryRepository);
     const actions = useMemo(() => createInventoryActions(updateValue), [updateValue]);
     const context = useMemo(
         () => ({ ...actions, getOwnedCounts: (brandId) => inventory[brandId] ?? EMPTY_OWNED_COUNTS }),
@@ -37,7 +37,7 @@ export function InventoryProvider({ children }) {
     return (
         <InventoryContext value={context}>
             {children}
-            {hasSaveError && <SaveErrorSnackbar onRetry={retrySave} />}
+            {isReset && <DataResetDialog storageKey="inventory" />}
         </InventoryContext>
     );
 }

@@ -1,26 +1,20 @@
 import { PortalProvider } from '@gorhom/portal';
-import { createContext, use, useCallback, useMemo, useState } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRegistry } from '../hooks/useRegistry.js';
 
 export const OVERLAY_HOST_NAME = 'overlay';
-export const SNACKBAR_HOST_NAME = 'snackbar';
 
 const OverlayContext = createContext(null);
 const WindowInsetsContext = createContext(null);
 
 /**
- * Lets sheets, dialogs and snackbars draw above the navigation stack, in `OverlayHost`. They are not native modals,
+ * Lets sheets and dialogs draw above the navigation stack, in `OverlayHost`. They are not native modals,
  * because iOS presents one modal at a time, and drops a picker or share sheet that opens while a modal is closing.
  */
 export function OverlayProvider({ children }) {
     const windowInsets = useSafeAreaInsets();
-    const [overlayIds, setOverlayIds] = useState([]);
-
-    const registerOverlay = useCallback((overlayId) => {
-        setOverlayIds((ids) => [...ids, overlayId]);
-        return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
-    }, []);
-
+    const [overlayIds, registerOverlay] = useRegistry();
     const topOverlayId = overlayIds.at(-1) ?? null;
     const context = useMemo(() => ({ topOverlayId, registerOverlay }), [topOverlayId, registerOverlay]);
 

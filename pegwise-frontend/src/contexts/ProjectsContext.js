@@ -1,15 +1,17 @@
 import { createContext, use, useCallback, useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import SaveErrorSnackbar from '../components/SaveErrorSnackbar.js';
+import LaunchProgress from '../components/LaunchProgress.js';
 import { useAsyncTask } from '../hooks/useAsyncTask.js';
 import { loadProjectLibrary } from '../storage/projects/loadProjectLibrary.js';
+import { useSaveErrorReport } from './SaveErrorContext.js';
 import { useServices } from './ServicesContext.js';
 
 const ProjectsContext = createContext(null);
 
 /** Saves all open projects when the app leaves the foreground, and offers a retry while a save has failed. */
-function AutosaveMonitor({ library }) {
+function LibraryProvider({ library, children }) {
     const hasSaveError = useSyncExternalStore(library.subscribeToSaves, library.hasSaveError);
+    useSaveErrorReport(hasSaveError, library.flushAllChanges);
 
     useEffect(() => {
         const subscription = AppState.addEventListener('change', (state) =>
@@ -21,25 +23,21 @@ function AutosaveMonitor({ library }) {
         };
     }, [library]);
 
-    return hasSaveError ? <SaveErrorSnackbar onRetry={library.flushAllChanges} /> : null;
+    return <ProjectsContext value={library}>{children}</ProjectsContext>;
 }
 
 export function ProjectsProvider({ children }) {
     const { fileStore } = useServices();
-    const { value: library, error } = useAsyncTask(useCallback(() => loadProjectLibrary(fileStore), [fileStore]));
+    const loadLibrary = useCallback((taskOptions) => loadProjectLibrary(fileStore, taskOptions), [fileStore]);
+    const { value: library, error, progress } = useAsyncTask(loadLibrary);
 
     if (error) {
         throw error;
     }
     if (!library) {
-        return null;
+        return <LaunchProgress progress={progress} />;
     }
-    return (
-        <ProjectsContext value={library}>
-            {children}
-            <AutosaveMonitor library={library} />
-        </ProjectsContext>
-    );
+    return <LibraryProvider library={library}>{children}</LibraryProvider>;
 }
 
 /** Returns the project library (see storage/projects/loadProjectLibrary.js). The object never changes. */

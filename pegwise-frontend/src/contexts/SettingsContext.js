@@ -1,5 +1,4 @@
 import { createContext, use, useCallback, useMemo } from 'react';
-import SaveErrorSnackbar from '../components/SaveErrorSnackbar.js';
 import { DEFAULT_BOARD, DEFAULT_SECONDS_PER_BEAD } from '../core/project/defaults.js';
 import { useStoredValue } from '../hooks/useStoredValue.js';
 import { getDeviceLanguage } from '../locales/getDeviceLanguage.js';
@@ -29,7 +28,7 @@ const SettingsContext = createContext(null);
 
 /** Provides the settings, and the localization for their language. */
 export function SettingsProvider({ children }) {
-    const { value: storedSettings, updateValue, hasSaveError, retrySave } = useStoredValue(settingsRepository);
+    const { value: storedSettings, updateValue } = useStoredValue(settingsRepository);
     const updateSettings = useCallback((fields) => updateValue((value) => ({ ...value, ...fields })), [updateValue]);
     const context = useMemo(
         () => storedSettings && { settings: resolveSettings(storedSettings), updateSettings },
@@ -41,10 +40,7 @@ export function SettingsProvider({ children }) {
     }
     return (
         <SettingsContext value={context}>
-            <LocalizationProvider language={context.settings.language}>
-                {children}
-                {hasSaveError && <SaveErrorSnackbar onRetry={retrySave} />}
-            </LocalizationProvider>
+            <LocalizationProvider language={context.settings.language}>{children}</LocalizationProvider>
         </SettingsContext>
     );
 }

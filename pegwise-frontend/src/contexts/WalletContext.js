@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useMemo } from 'react';
-import SaveErrorSnackbar from '../components/SaveErrorSnackbar.js';
+import DataResetDialog from '../components/DataResetDialog.js';
 import { UNLIMITED_PRODUCT_ID } from '../core/wallet/products.js';
 import { creditPointPack, finalizeHold, holdPoints, refundHold, settleHolds } from '../core/wallet/wallet.js';
 import { useStoredValue } from '../hooks/useStoredValue.js';
@@ -39,7 +39,7 @@ export function WalletProvider({ children }) {
     const { value: entitlement, updateValue: updateEntitlement } = storedEntitlement;
     const isLoaded = Boolean(wallet && entitlement);
 
-    // A hold that is open at launch belongs to a job that the app did not outlive. It is paid only if its result is saved.
+    // A hold that is open at launch belongs to an interrupted job. It is made final only if the job's result was saved.
     useEffect(() => {
         if (isLoaded) {
             const deliveredJobIds = getSummaries().map((summary) => summary.cartoonJobId);
@@ -65,11 +65,11 @@ export function WalletProvider({ children }) {
     if (!context) {
         return null;
     }
-    const unsavedValue = [storedWallet, storedEntitlement].find(({ hasSaveError }) => hasSaveError);
     return (
         <WalletContext value={context}>
             {children}
-            {unsavedValue && <SaveErrorSnackbar onRetry={unsavedValue.retrySave} />}
+            {storedWallet.isReset && <DataResetDialog storageKey="wallet" />}
+            {storedEntitlement.isReset && <DataResetDialog storageKey="entitlement" />}
         </WalletContext>
     );
 }

@@ -8,10 +8,13 @@ import { parseNumberInput } from '../utilities/parseNumberInput.js';
  */
 export function useNumberField({ value, range, emptyValue = null, onChange }) {
     const [draft, setDraft] = useState(null);
-    const activeDraft = draft?.value === value ? draft : null;
+    // A value from another source, such as a preset, discards the typed text.
+    if (draft && draft.value !== value) {
+        setDraft(null);
+    }
 
     function handleChangeText(text) {
-        const initialValue = activeDraft?.initialValue ?? value;
+        const initialValue = draft?.initialValue ?? value;
         const parsedValue = text.trim() === '' ? emptyValue : parseNumberInput(text, range);
         const nextValue = parsedValue ?? initialValue;
         setDraft({ text, initialValue, value: nextValue, isInvalid: parsedValue === null });
@@ -21,15 +24,15 @@ export function useNumberField({ value, range, emptyValue = null, onChange }) {
     }
 
     function handleBlur() {
-        if (!activeDraft?.isInvalid) {
+        if (!draft?.isInvalid) {
             setDraft(null);
         }
     }
 
     return {
         range,
-        text: activeDraft?.text ?? (value === emptyValue ? '' : String(value)),
-        isInvalid: activeDraft?.isInvalid ?? false,
+        text: draft?.text ?? (value === emptyValue ? '' : String(value)),
+        isInvalid: draft?.isInvalid ?? false,
         onChangeText: handleChangeText,
         onBlur: handleBlur,
     };

@@ -1,13 +1,16 @@
 import { useCallback, useRef, useState } from 'react';
+import { useSaveErrorReport } from '../contexts/SaveErrorContext.js';
 import { useAsyncTask } from './useAsyncTask.js';
 
 /**
  * Holds the value of a repository (see storage/createValueRepository.js) in state. `value` is `null` until it has
- * loaded. `updateValue` resolves to whether the save succeeded. After a failed save, the new value stays in memory and
- * `hasSaveError` is true until a save succeeds.
+ * loaded, and `isReset` is true when the stored value was invalid. `updateValue` resolves to whether the save
+ * succeeded. After a failed save, the new value stays in memory and the user is offered a retry.
  */
 export function useStoredValue(repository) {
-    const { value: loadedValue, error: loadError } = useAsyncTask(repository.loadValue);
+    const [isReset, setIsReset] = useState(false);
+    const loadValue = useCallback(() => repository.loadValue({ onReset: () => setIsReset(true) }), [repository]);
+    const { value: loadedValue, error: loadError } = useAsyncTask(loadValue);
     const [updatedValue, setUpdatedValue] = useState(null);
     const [hasSaveError, setHasSaveError] = useState(false);
     const latestValueRef = useRef(null);
@@ -26,13 +29,11 @@ export function useStoredValue(repository) {
         [repository, loadedValue],
     );
 
+    const retrySave = useCallback(() => updateValue((value) => value), [updateValue]);
+    useSaveErrorReport(hasSaveError, retrySave);
+
     if (loadError) {
         throw loadError;
     }
-    return {
-        value: updatedValue ?? loadedValue,
-        updateValue,
-        hasSaveError,
-        retrySave: () => updateValue((value) => value),
-    };
+    return { value: updatedValue ?? loadedValue, isReset, updateValue };
 }

@@ -6,7 +6,8 @@ export function createValueRepository({ key, version, schema, createDefaultValue
     const envelopeSchema = z.object({ version: z.literal(version), value: schema });
 
     return {
-        async loadValue() {
+        /** Resolves to the default value when the stored text is missing or invalid. Calls `onReset` if it is invalid. */
+        async loadValue({ onReset } = {}) {
             const storedText = await AsyncStorage.getItem(key);
             if (storedText === null) {
                 return createDefaultValue();
@@ -14,8 +15,10 @@ export function createValueRepository({ key, version, schema, createDefaultValue
             try {
                 return envelopeSchema.parse(JSON.parse(storedText)).value;
             } catch {
-                // The app must still start. The copy keeps the next save from destroying the invalid text.
+                // The app must still start. The invalid text moves to another key, where no save overwrites it.
                 await AsyncStorage.setItem(`${key}.invalid`, storedText);
+                await AsyncStorage.removeItem(key);
+                onReset?.();
                 return createDefaultValue();
             }
         },

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { BRANDS } from '../core/catalog/brands.js';
 import { createRangeSchema } from '../core/project/createRangeSchema.js';
 import {
     BAG_SIZE_RANGE,
@@ -15,7 +16,7 @@ export const settingsRepository = createValueRepository({
     schema: z
         .object({
             language: z.enum(['en', 'zh-Hans']),
-            brandId: z.string(),
+            brandId: z.enum(BRANDS.map(({ id }) => id)),
             boardW: createRangeSchema(BOARD_SIZE_RANGE),
             boardH: createRangeSchema(BOARD_SIZE_RANGE),
             pegPitchMm: createRangeSchema(PEG_PITCH_MM_RANGE),

@@ -8,6 +8,8 @@ export const colors = {
     accentSoft: '#CDFCF4',
     accentTint: '#E2FFFA',
     success: '#0A7A6B',
+    // Green text on a tinted background, where `success` has a contrast under 4.5.
+    successText: '#097566',
     warning: '#9A4B00',
     warningTint: '#FFF0D9',
     error: '#B3261E',
@@ -22,6 +24,7 @@ export const colors = {
     canvasBackground: '#ECEBEE',
     border: '#E4E2E6',
     borderStrong: '#C4C0C8',
+    switchTrack: '#8E8893',
     scrim: 'rgba(52, 46, 55, 0.6)',
 };
 

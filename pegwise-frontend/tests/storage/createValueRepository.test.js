@@ -4,8 +4,6 @@ import { createValueRepository } from '../../src/storage/createValueRepository.j
 
 const repository = createValueRepository({ key: 'count', version: 1, schema: z.int(), createDefaultValue: () => 10 });
 
-beforeEach(() => AsyncStorage.clear());
-
 test('loadValue returns the default value on a fresh install', async () => {
     expect(await repository.loadValue()).toBe(10);
 });
@@ -22,4 +20,14 @@ test('invalid stored text survives the next save', async () => {
     await repository.saveValue(await repository.loadValue());
 
     expect(await AsyncStorage.getItem('count.invalid')).toBe('{"version":1,"val');
+});
+
+test('invalid stored text is reported by the first load only', async () => {
+    const onReset = jest.fn();
+    await AsyncStorage.setItem('count', '{"version":1,"value":"ten"}');
+
+    await repository.loadValue({ onReset });
+    await repository.loadValue({ onReset });
+
+    expect(onReset).toHaveBeenCalledTimes(1);
 });

@@ -18,7 +18,7 @@ function compareNewestFirst(a, b) {
 }
 
 /** Resolves to the observable list of project summaries, most recently changed first. */
-export async function loadProjectIndex(repository) {
+export async function loadProjectIndex(repository, onProgress) {
     const emitter = createEmitter();
     let summaries;
 
@@ -32,7 +32,7 @@ export async function loadProjectIndex(repository) {
 
     const getOtherSummaries = (projectId) => summaries.filter(({ id }) => id !== projectId);
 
-    replaceSummaries(await reconcileSummaries(repository, await indexCache.loadValue()));
+    replaceSummaries(await reconcileSummaries(repository, await indexCache.loadValue(), onProgress));
     return {
         subscribe: emitter.subscribe,
         getSummaries: () => summaries,

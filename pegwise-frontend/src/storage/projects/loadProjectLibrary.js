@@ -20,9 +20,9 @@ async function copyImages(repository, projectId, imageUris) {
 }
 
 /** Resolves to the library of all projects: their summaries, their sessions and the operations on whole projects. */
-export async function loadProjectLibrary(fileStore) {
+export async function loadProjectLibrary(fileStore, { onProgress } = {}) {
     const repository = createProjectRepository(fileStore);
-    const index = await loadProjectIndex(repository);
+    const index = await loadProjectIndex(repository, onProgress);
     const { acquireSession, discardSession, ...sessionPool } = createSessionPool({ repository, index });
 
     const getProjectImageUri = (project, fileName) => repository.getFileUri(project.id, fileName);

@@ -25,10 +25,12 @@ async function resolveSummary(repository, projectId, cachedSummary) {
  * Resolves to the summaries of all stored projects, loading only those whose entry in `cachedSummaries` is missing or
  * stale. Deletes the directories that an interrupted creation or deletion left behind.
  */
-export async function reconcileSummaries(repository, cachedSummaries) {
+export async function reconcileSummaries(repository, cachedSummaries, onProgress) {
     const cachedSummariesById = new Map(cachedSummaries.map((summary) => [summary.id, summary]));
+    const projectIds = repository.listProjectIds();
     const summaries = [];
-    for (const projectId of repository.listProjectIds()) {
+    for (const [projectIndex, projectId] of projectIds.entries()) {
+        onProgress?.(projectIndex / projectIds.length);
         const cachedSummary = cachedSummariesById.get(projectId);
         try {
             const summary = await resolveSummary(repository, projectId, cachedSummary);
