@@ -1,14 +1,6 @@
-import { fileURLToPath } from 'node:url';
-import { build } from 'esbuild';
 import { createChartPdf } from 'pegwise-frontend/src/core/chartExport/pdf/createChartPdf.js';
 import { planPdf } from 'pegwise-frontend/src/core/chartExport/pdf/planPdf.js';
-
-// Node cannot load the module directly, because it imports JSON files without an import attribute.
-async function importLocalization() {
-    const modulePath = fileURLToPath(import.meta.resolve('pegwise-frontend/src/locales/createLocalization.js'));
-    const { outputFiles } = await build({ entryPoints: [modulePath], bundle: true, format: 'esm', write: false });
-    return import(`data:text/javascript,${encodeURIComponent(outputFiles[0].text)}`);
-}
+import { importLocalization } from '../scripts/importBundle.js';
 
 const { createLocalization } = await importLocalization();
 
