@@ -43,6 +43,15 @@ export const scenarios = [
     createColorsScenario('colors-shopping-list', ({ page, getText }) =>
         page.getByText(getText('shoppingList.title')).click(),
     ),
+    createColorsScenario(
+        'colors-resize',
+        async ({ page, getText, pressButton }) => {
+            await pressButton('project.menu');
+            await pressButton('resize.title');
+            await page.getByLabel(getText('resize.width')).fill('87');
+        },
+        { origin: 'chart' },
+    ),
     {
         name: 'colors-empty',
         route,

@@ -7,7 +7,7 @@ import FieldError from './FieldError.js';
 import ListRow from './ListRow.js';
 import NumberInput from './NumberInput.js';
 import PickerField from './PickerField.js';
-import Text from './Text.js';
+import SizeInputRow from './SizeInputRow.js';
 
 const CUSTOM_PROFILE_ID = 'custom';
 const PROFILE_IDS = [...BOARD_PROFILES.map((profile) => profile.id), CUSTOM_PROFILE_ID];
@@ -27,18 +27,13 @@ export default function BoardFields({ fields }) {
                 onChange={selectProfile}
                 style={styles.picker}
             />
-            <ListRow title={getText('board.size')} subtitle={getText('board.sizeHint')}>
-                <View style={styles.sizeInputs}>
-                    <NumberInput label={getText('board.width')} {...widthField} />
-                    <Text aria-hidden color="textSecondary">
-                        ×
-                    </Text>
-                    <NumberInput label={getText('board.height')} {...heightField} />
-                </View>
-            </ListRow>
-            {(widthField.isInvalid || heightField.isInvalid) && (
-                <FieldError message={getText('board.sizeError', widthField.range)} />
-            )}
+            <SizeInputRow
+                title={getText('board.size')}
+                subtitle={getText('board.sizeHint')}
+                widthField={{ ...widthField, label: getText('board.width') }}
+                heightField={{ ...heightField, label: getText('board.height') }}
+                errorMessage={getText('board.sizeError', widthField.range)}
+            />
             <Divider />
             <ListRow
                 title={getText('board.pitch')}
@@ -53,5 +48,4 @@ export default function BoardFields({ fields }) {
 
 const styles = StyleSheet.create({
     picker: { marginVertical: spacing.xs },
-    sizeInputs: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

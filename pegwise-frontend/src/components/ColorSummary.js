@@ -1,8 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../contexts/LocalizationContext.js';
-import { spacing } from '../styles/tokens.js';
+import { colors, radii, spacing } from '../styles/tokens.js';
 import BeadSwatch from './BeadSwatch.js';
 import Text from './Text.js';
+
+/** The short label that chart cells show for a color, over the bottom of its swatch. */
+function CellLabel({ label }) {
+    const { getText } = useLocalization();
+
+    return (
+        <View style={styles.cellLabel}>
+            <Text
+                aria-label={getText('colorPicker.cellLabel', { label })}
+                variant="caption"
+                isBold
+                allowFontScaling={false}
+            >
+                {label}
+            </Text>
+        </View>
+    );
+}
 
 /** A color's swatch and code, over its name and special finish, then `detail`. */
 export default function ColorSummary({ color, detail }) {
@@ -12,7 +30,10 @@ export default function ColorSummary({ color, detail }) {
 
     return (
         <View style={styles.summary}>
-            <BeadSwatch hex={color.hex} />
+            <View style={styles.swatch}>
+                <BeadSwatch hex={color.hex} />
+                {color.label !== color.code && <CellLabel label={color.label} />}
+            </View>
             <View style={styles.texts}>
                 <Text isBold numberOfLines={1} adjustsFontSizeToFit>
                     {color.code}
@@ -34,5 +55,14 @@ export default function ColorSummary({ color, detail }) {
 
 const styles = StyleSheet.create({
     summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    swatch: { alignItems: 'center' },
+    cellLabel: {
+        marginTop: -spacing.sm,
+        paddingHorizontal: spacing.xs,
+        borderWidth: 1,
+        borderColor: colors.borderStrong,
+        borderRadius: radii.pill,
+        backgroundColor: colors.surface,
+    },
     texts: { flex: 1 },
 });

@@ -26,7 +26,7 @@ export default function OwnedCountRow({ color, ownedCount, onChange, children })
                     {...field}
                 />
             </View>
-            {field.isInvalid && <FieldError message={getText('inventory.quantityError', OWNED_COUNT_RANGE)} />}
+            {field.isInvalid && <FieldError message={getText('common.wholeNumberError', OWNED_COUNT_RANGE)} />}
         </View>
     );
 }

@@ -1,3 +1,5 @@
+import Copy from 'lucide-react-native/icons/copy';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useLocalization } from '../contexts/LocalizationContext.js';
 import { useProjectSummaries } from '../contexts/ProjectsContext.js';
 import { getSampleProjectId } from '../core/project/sampleProjectId.js';
@@ -16,10 +18,12 @@ export function useSampleCard(design, actions) {
 
     const duplicateItem = {
         label: getText('projects.duplicate.sampleAction'),
+        icon: Copy,
         onSelect: () => actions.duplicateProject(sample),
     };
     const resetItem = {
         label: getText('projects.reset.action'),
+        icon: RotateCcw,
         isDestructive: true,
         onSelect: () => actions.deleteProject(sample),
     };

@@ -41,7 +41,7 @@ const imageAdjustmentsSchema = z.object({
 const maskStrokeSchema = z.object({
     mode: z.enum(['keep', 'remove']),
     radius: fractionSchema,
-    points: z.array(z.object({ x: fractionSchema, y: fractionSchema })),
+    points: z.array(z.object({ x: fractionSchema, y: fractionSchema })).min(1),
 });
 
 const subjectMaskSchema = z

@@ -9,8 +9,10 @@ import PatternPreview from '../../components/PatternPreview.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { spacing } from '../../styles/tokens.js';
+import { radii, spacing } from '../../styles/tokens.js';
 import SimplifySheet from './Simplify/SimplifySheet.js';
+
+const CONTROL_GAP = 6;
 
 /** The brand, the kit and Simplify, beside the pattern unless it has its own pane. */
 export default function PaletteCard({ hasBeads, onChangeBrand, onChangeKit, onSimplify }) {
@@ -21,10 +23,24 @@ export default function PaletteCard({ hasBeads, onChangeBrand, onChangeKit, onSi
 
     return (
         <Card style={styles.card}>
-            {!isTwoPane && <PatternPreview pattern={project} label={project.name} style={styles.preview} />}
+            {!isTwoPane && (
+                <PatternPreview
+                    pattern={project}
+                    label={project.name}
+                    borderRadius={radii.input}
+                    style={styles.preview}
+                />
+            )}
             <View style={styles.controls}>
-                <BrandPicker brandId={project.brandId} onChange={onChangeBrand} />
-                <KitPicker brandId={project.brandId} kitId={project.kitId} onChange={onChangeKit} />
+                <View style={[styles.pickers, isTwoPane && styles.pickerRow]}>
+                    <BrandPicker brandId={project.brandId} onChange={onChangeBrand} style={styles.picker} />
+                    <KitPicker
+                        brandId={project.brandId}
+                        kitId={project.kitId}
+                        onChange={onChangeKit}
+                        style={styles.picker}
+                    />
+                </View>
                 <Button
                     label={getText('colors.simplify')}
                     icon={SlidersHorizontal}
@@ -42,5 +58,8 @@ export default function PaletteCard({ hasBeads, onChangeBrand, onChangeKit, onSi
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', gap: spacing.md },
     preview: { flex: 5 },
-    controls: { flex: 6, gap: 6 },
+    controls: { flex: 6, gap: CONTROL_GAP },
+    pickers: { gap: CONTROL_GAP },
+    pickerRow: { flexDirection: 'row', flexWrap: 'wrap' },
+    picker: { flexGrow: 1, flexShrink: 1 },
 });

@@ -11,6 +11,7 @@ import { useInventory } from '../../contexts/InventoryContext.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { findReplacementColors } from '../../core/inventory/findReplacementColors.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { sizes } from '../../styles/tokens.js';
 import ReplacementPreview from './ReplacementPreview.js';
 import SimilarColorGrid from './SimilarColorGrid.js';
@@ -18,6 +19,7 @@ import SimilarColorGrid from './SimilarColorGrid.js';
 export default function ReplaceColorSheet({ material, onReplace, onClose }) {
     const { color: fromColor, beadCount, markedCount } = material;
     const { getText } = useLocalization();
+    const { isNarrow } = useLayout();
     const { project } = useOpenProject();
     const ownedCounts = useInventory().getOwnedCounts(project.brandId);
     const similarColors = useMemo(
@@ -52,12 +54,14 @@ export default function ReplaceColorSheet({ material, onReplace, onClose }) {
                         ? getText('replaceColor.replaceUnplaced', { count: replacedCount })
                         : getText('replaceColor.replaceEverywhere')
                 }
-                isDisabled={!selectedColor || replacedCount === 0}
+                isCompact={isNarrow}
+                isDisabled={!selectedColor || selectedColor.code === fromColor.code || replacedCount === 0}
                 onPress={() => replaceColor(selectedColor)}
             />
             <Button
                 label={getText('replaceColor.replaceWithEmpty')}
                 variant="neutral"
+                isCompact={isNarrow}
                 isDisabled={replacedCount === 0}
                 onPress={() => replaceColor(null)}
             />

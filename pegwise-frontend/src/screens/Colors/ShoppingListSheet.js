@@ -86,7 +86,7 @@ export default function ShoppingListSheet({ materials, onClose }) {
                             <NumberInput label={getText('shoppingList.bagSize')} {...bagSizeField} />
                         </ListRow>
                         {bagSizeField.isInvalid && (
-                            <FieldError message={getText('inventory.quantityError', BAG_SIZE_RANGE)} />
+                            <FieldError message={getText('common.wholeNumberError', BAG_SIZE_RANGE)} />
                         )}
                     </View>
                 }

@@ -66,7 +66,7 @@ export default function AddKitSheet({ brandId, onAdd, onClose }) {
                         onChangeText={setQuantityText}
                     />
                 </ListRow>
-                {quantity === null && <FieldError message={getText('inventory.quantityError', BAG_SIZE_RANGE)} />}
+                {quantity === null && <FieldError message={getText('common.wholeNumberError', BAG_SIZE_RANGE)} />}
             </View>
         </BottomSheet>
     );

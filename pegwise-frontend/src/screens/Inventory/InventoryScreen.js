@@ -16,6 +16,7 @@ import { useLayout } from '../../hooks/useLayout.js';
 import { spacing } from '../../styles/tokens.js';
 import { formatBeadTotals } from '../../utilities/formatBeadTotals.js';
 import AddKitSheet from './AddKitSheet.js';
+import ClearStockButton from './ClearStockButton.js';
 import InventoryControls from './InventoryControls.js';
 import InventoryRow from './InventoryRow.js';
 import { useColorFilter } from './useColorFilter.js';
@@ -82,7 +83,11 @@ export default function InventoryScreen({ route }) {
     );
 
     return (
-        <Screen title={getText('inventory.title')} hasBackdrop>
+        <Screen
+            title={getText('inventory.title')}
+            headerActions={<ClearStockButton brandId={filter.brandId} />}
+            hasBackdrop
+        >
             <TwoPaneLayout primary={list} secondary={isTwoPane && <ScrollPane>{controls}</ScrollPane>} />
             {isAddingKit && (
                 <AddKitSheet

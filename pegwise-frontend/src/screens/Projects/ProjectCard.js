@@ -1,3 +1,6 @@
+import Copy from 'lucide-react-native/icons/copy';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import StoredProjectCard from '../../components/StoredProjectCard.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import DamagedProjectCard from './DamagedProjectCard.js';
@@ -8,6 +11,7 @@ export default function ProjectCard({ summary, width, actions, onRequestRename }
     const name = summary.name || getText('projects.damaged.unknownName');
     const deleteItem = {
         label: getText('common.delete'),
+        icon: Trash2,
         isDestructive: true,
         onSelect: () => actions.deleteProject({ ...summary, name }),
     };
@@ -16,8 +20,8 @@ export default function ProjectCard({ summary, width, actions, onRequestRename }
         return <DamagedProjectCard name={name} width={width} menuItems={[deleteItem]} />;
     }
     const menuItems = [
-        { label: getText('rename.action'), onSelect: () => onRequestRename(summary) },
-        { label: getText('projects.duplicate.action'), onSelect: () => actions.duplicateProject(summary) },
+        { label: getText('rename.action'), icon: PencilLine, onSelect: () => onRequestRename(summary) },
+        { label: getText('projects.duplicate.action'), icon: Copy, onSelect: () => actions.duplicateProject(summary) },
         deleteItem,
     ];
     return (

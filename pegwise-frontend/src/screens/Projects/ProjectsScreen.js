@@ -49,7 +49,7 @@ export default function ProjectsScreen({ navigation }) {
             <PointBalanceButton />
             <HeaderButton
                 icon={Package}
-                label={getText('projects.inventory')}
+                label={getText('inventory.title')}
                 onPress={() => navigation.navigate('Inventory')}
             />
             <HeaderButton

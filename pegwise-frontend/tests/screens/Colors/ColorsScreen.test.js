@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getBrandColors } from '../../../src/core/catalog/getBrandColors.js';
 import { pressButton, selectMenuItem, selectPickerOption } from '../../support/interactions.js';
 import { encodeTestImage } from '../../support/testImages.js';
 import { listCellCodes, renderColorsScreen } from './renderColorsScreen.js';
@@ -29,6 +30,14 @@ describe('the color list', () => {
         await pressButton('Sorted by count');
 
         expect(listRowLabels()).toEqual(['A10 owned', 'H7 owned']);
+    });
+
+    test('shows the cell label of a code that does not fit a cell', async () => {
+        const palette = getBrandColors('perler-midi').filter(({ code }) => code === '80-19061');
+
+        await renderColorsScreen({ rows: ['1'], brandId: 'perler-midi', palette });
+
+        expect(screen.getByLabelText('61 on the chart')).toHaveTextContent('61');
     });
 
     test('offers the editor when the pattern is empty', async () => {

@@ -63,3 +63,12 @@ test('without a similar color, the sheet says so and cannot replace', async () =
     expect(screen.getByText(/^Nothing in this kit or your stock comes close/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Replace everywhere' })).toBeDisabled();
 });
+
+test('a color cannot be replaced with itself', async () => {
+    await openOrangeSheet();
+    await pressButton('Other color');
+
+    fireEvent.press(await screen.findByRole('radio', { name: /^A10/ }));
+
+    expect(await screen.findByRole('button', { name: 'Replace everywhere' })).toBeDisabled();
+});

@@ -74,3 +74,15 @@ test('adding a kit can be undone', async () => {
 
     expect(await screen.findByText('1 color · 40 beads')).toBeOnTheScreen();
 });
+
+test.each([
+    ['Clear', '0 colors · 0 beads'],
+    ['Cancel', '2 colors · 100 beads'],
+])('clearing a brand asks first, and %s leaves "%s"', async (buttonName, expectedTotals) => {
+    await renderInventoryScreen({ A4: 40, H7: 60 });
+    await pressButton('Clear this brand');
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByText(expectedTotals)).toBeOnTheScreen();
+});
