@@ -1,10 +1,10 @@
-import { Linking } from 'react-native';
 import { useDialog } from '../contexts/DialogContext.js';
 import { useLocalization } from '../contexts/LocalizationContext.js';
 import { useServices } from '../contexts/ServicesContext.js';
 import { useSnackbar } from '../contexts/SnackbarContext.js';
 import { isAbortError } from '../core/scheduling/abortError.js';
 import { createTemporaryUri } from '../utilities/createTemporaryUri.js';
+import { usePermissionDialog } from './usePermissionDialog.js';
 
 /**
  * Returns the two ways to add an image to the photo library: `saveImageFile(uri)`, and `savePng(encodePng)`, which calls
@@ -13,19 +13,9 @@ import { createTemporaryUri } from '../utilities/createTemporaryUri.js';
 export function usePhotoLibrary() {
     const { fileStore, photoLibrary } = useServices();
     const { getText } = useLocalization();
-    const { confirmAction, showMessage } = useDialog();
+    const { showMessage } = useDialog();
+    const showPermissionDialog = usePermissionDialog();
     const { showSnackbar } = useSnackbar();
-
-    async function explainDeniedPermission() {
-        const shouldOpenSettings = await confirmAction({
-            title: getText('photoLibrary.deniedTitle'),
-            message: getText('photoLibrary.deniedMessage'),
-            confirmLabel: getText('common.openSettings'),
-        });
-        if (shouldOpenSettings) {
-            await Linking.openSettings();
-        }
-    }
 
     async function runWithPermission(saveImage) {
         try {
@@ -33,7 +23,10 @@ export function usePhotoLibrary() {
                 await saveImage();
                 showSnackbar({ message: getText('photoLibrary.saved') });
             } else {
-                await explainDeniedPermission();
+                await showPermissionDialog({
+                    title: getText('photoLibrary.deniedTitle'),
+                    message: getText('photoLibrary.deniedMessage'),
+                });
             }
         } catch (error) {
             if (!isAbortError(error)) {

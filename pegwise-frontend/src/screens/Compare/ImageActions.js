@@ -1,5 +1,8 @@
+import Camera from 'lucide-react-native/icons/camera';
 import Download from 'lucide-react-native/icons/download';
+import ImageIcon from 'lucide-react-native/icons/image';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
@@ -54,9 +57,9 @@ function ChangePhotoButton({ finishedPhoto, ...buttonProps }) {
     const { showMenu } = useMenu();
     const anchorRef = useRef(null);
     const items = [
-        { label: getText('compare.retakePhoto'), onSelect: finishedPhoto.takePhoto },
-        { label: getText('compare.choosePhoto'), onSelect: finishedPhoto.choosePhoto },
-        { label: getText('common.remove'), isDestructive: true, onSelect: finishedPhoto.removePhoto },
+        { label: getText('compare.retakePhoto'), icon: Camera, onSelect: finishedPhoto.takePhoto },
+        { label: getText('compare.choosePhoto'), icon: ImageIcon, onSelect: finishedPhoto.choosePhoto },
+        { label: getText('common.remove'), icon: Trash, isDestructive: true, onSelect: finishedPhoto.removePhoto },
     ];
 
     return (
