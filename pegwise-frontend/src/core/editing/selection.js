@@ -1,3 +1,4 @@
+import { hasOverlap, uniteRectangles } from '../math/rectangle.js';
 import { applyDraftArea, readAreaCells, writeAreaCells } from './areaCells.js';
 import { flipCells } from './flipCells.js';
 
@@ -33,10 +34,10 @@ export function placeSelection(session, selection, { area = selection.area, cell
     const coveredCells = readAreaCells(draft, area);
     writeAreaCells(draft, area, overlayCells(cells, coveredCells));
 
-    applyDraftArea(session, draft, selection.area);
-    if (area !== selection.area) {
-        applyDraftArea(session, draft, area);
-    }
+    const changedAreas = hasOverlap(selection.area, area)
+        ? [uniteRectangles(selection.area, area)]
+        : [selection.area, area];
+    changedAreas.forEach((changedArea) => applyDraftArea(session, draft, changedArea));
     return { area, cells, coveredCells };
 }
 

@@ -1,4 +1,4 @@
-/* A rectangle is `{ x, y, width, height }`. The canvas also calls these functions on the UI thread. */
+/* A rectangle is `{ x, y, width, height }`. The canvas also calls the worklets on the UI thread. */
 
 /** Returns the overlap of two rectangles. Its width or height is 0 when they are disjoint. */
 export function intersectRectangles(a, b) {
@@ -10,6 +10,23 @@ export function intersectRectangles(a, b) {
         y,
         width: Math.max(0, Math.min(a.x + a.width, b.x + b.width) - x),
         height: Math.max(0, Math.min(a.y + a.height, b.y + b.height) - y),
+    };
+}
+
+export function hasOverlap(a, b) {
+    const { width, height } = intersectRectangles(a, b);
+    return width > 0 && height > 0;
+}
+
+/** Returns the smallest rectangle that contains both. */
+export function uniteRectangles(a, b) {
+    const x = Math.min(a.x, b.x);
+    const y = Math.min(a.y, b.y);
+    return {
+        x,
+        y,
+        width: Math.max(a.x + a.width, b.x + b.width) - x,
+        height: Math.max(a.y + a.height, b.y + b.height) - y,
     };
 }
 

@@ -3,6 +3,7 @@ import { containsPoint, intersectRectangles } from '../../math/rectangle.js';
 import { getPatternBounds } from '../../project/getPatternBounds.js';
 import { createSelection, placeSelection } from '../selection.js';
 import { getBoundingArea } from '../shapeRuns.js';
+import { canPreviewArea } from './canPreviewArea.js';
 
 function startMarqueeStroke({ session, selection, onSelectionPreview, onSelectionChange }, startCell) {
     const project = session.getProject();
@@ -28,26 +29,32 @@ function startMoveStroke(
 ) {
     const { widthCells, heightCells } = session.getProject();
     const { x, y, width, height } = selection.area;
-    let movedSelection = selection;
+    let area = selection.area;
+
+    /** Replaces the previous step of the drag, and returns the selection at `area`. */
+    function moveSelection() {
+        session.cancelOperation();
+        session.beginOperation('edit');
+        const hasMoved = area.x !== x || area.y !== y;
+        return hasMoved ? placeSelection(session, selection, { area, isCopy: shouldCopySelection }) : selection;
+    }
 
     return {
         extendStroke(endCell) {
             // At least one cell stays on the pattern, so the selection can be dragged back.
-            const area = {
+            area = {
                 x: clampNumber(x + endCell.x - startCell.x, 1 - width, widthCells - 1),
                 y: clampNumber(y + endCell.y - startCell.y, 1 - height, heightCells - 1),
                 width,
                 height,
             };
-            session.cancelOperation();
-            session.beginOperation('edit');
-            const hasMoved = area.x !== x || area.y !== y;
-            movedSelection = hasMoved
-                ? placeSelection(session, selection, { area, isCopy: shouldCopySelection })
-                : selection;
             onSelectionPreview(area);
+            if (canPreviewArea(area)) {
+                moveSelection();
+            }
         },
         finishStroke() {
+            const movedSelection = moveSelection();
             session.commitOperation();
             onSelectionChange(movedSelection);
         },
