@@ -1,28 +1,29 @@
 import { Image } from 'expo-image';
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { createTaskQueue } from '../core/scheduling/createTaskQueue.js';
+import { useAsyncTask } from '../hooks/useAsyncTask.js';
 import { usePatternAppearance } from '../hooks/usePatternAppearance.js';
 import { createPatternThumbnailUri } from '../rendering/createPatternThumbnailUri.js';
 import PatternFrame from './PatternFrame.js';
 
-// Thumbnails are drawn and encoded on the JavaScript thread, so their longer side is limited.
-const MAX_SIDE_PIXELS = 560;
-
 const thumbnailQueue = createTaskQueue();
 
 function ThumbnailImage({ pattern, frameSize, contentFit = 'contain', ...appearanceOptions }) {
-    const [uri, setUri] = useState(null);
     const appearance = usePatternAppearance(pattern, appearanceOptions);
     const { region } = appearance;
     const selectScale = contentFit === 'cover' ? Math.max : Math.min;
     const cellSize = selectScale(frameSize.width / region.width, frameSize.height / region.height);
-    const size = cellSize * Math.max(region.width, region.height);
 
-    useEffect(() => {
-        const options = { ...appearance, size, pixelRatio: Math.min(PixelRatio.get(), MAX_SIDE_PIXELS / size) };
-        return thumbnailQueue.enqueueTask(() => setUri(createPatternThumbnailUri(pattern, options)));
-    }, [pattern, appearance, size]);
+    const createUri = useCallback(
+        ({ signal }) => {
+            const options = { appearance, cellSize, pixelRatio: PixelRatio.get(), signal };
+            return thumbnailQueue.enqueueTask(() => createPatternThumbnailUri(pattern, options), signal);
+        },
+        [pattern, appearance, cellSize],
+    );
+    // Drawing fails only when memory runs out. The frame then stays empty, and its card remains usable.
+    const { value: uri } = useAsyncTask(createUri);
 
     return uri && <Image source={{ uri }} contentFit={contentFit} cachePolicy="none" style={StyleSheet.absoluteFill} />;
 }

@@ -46,7 +46,7 @@ export function createStateReader({ cells, progress }, { hasMarks, isolatedCellV
     };
 }
 
-/** Returns one unpremultiplied RGBA texel for each cell of `area`, row by row. */
+/** Returns one unpremultiplied RGBA texel for each cell of `area`, row by row, as an `Int32Array`. */
 export function createCellTexels(pattern, area, appearance) {
     const { cells, widthCells } = pattern;
     const { x, y, width, height, firstCellIndex, columnStride } = locateAreaCells(pattern, area, appearance);
@@ -67,5 +67,5 @@ export function createCellTexels(pattern, area, appearance) {
             cellIndex += columnStride;
         }
     }
-    return new Uint8Array(texels.buffer);
+    return texels;
 }

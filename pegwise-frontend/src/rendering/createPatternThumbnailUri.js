@@ -1,17 +1,23 @@
-import { resolveAppearance } from './appearance.js';
-import { drawPattern } from './drawPattern.js';
-import { renderImage } from './renderImage.js';
+import { shouldShadeCells } from './detailLevel.js';
+import { drawPatternInSteps } from './drawPatternInSteps.js';
+import { renderImageAsync } from './renderImage.js';
 
-/** Returns `pattern` on a transparent background, as a PNG data URI. `size` is the longer side in points. */
-export function createPatternThumbnailUri(pattern, { size, pixelRatio, ...appearanceOptions }) {
-    const { region } = resolveAppearance(pattern, appearanceOptions);
-    const cellSize = size / Math.max(region.width, region.height);
-    const width = Math.max(1, Math.round(region.width * cellSize * pixelRatio));
-    const height = Math.max(1, Math.round(region.height * cellSize * pixelRatio));
+// Encoding is one call on the JavaScript thread, so the longer side is limited to about this.
+const MAX_SIDE_PIXELS = 560;
 
-    const image = renderImage({ width, height }, (canvas) => {
-        canvas.scale(width / (region.width * cellSize), height / (region.height * cellSize));
-        drawPattern(canvas, pattern, { ...appearanceOptions, cellSize, pixelRatio });
+/** Resolves to `pattern` on a transparent background as a PNG data URI, for display at `cellSize` points per cell. */
+export async function createPatternThumbnailUri(pattern, { appearance, cellSize, pixelRatio, signal }) {
+    const { region } = appearance;
+    const cellPixels = Math.min(cellSize * pixelRatio, MAX_SIDE_PIXELS / Math.max(region.width, region.height));
+    const options = shouldShadeCells({ appearance, cellSize })
+        ? { ...appearance, cellSize: Math.ceil(cellPixels) }
+        : { ...appearance, cellSize: cellPixels, view: 'flat' };
+    const width = Math.max(1, Math.round(region.width * options.cellSize));
+    const height = Math.max(1, Math.round(region.height * options.cellSize));
+
+    const image = await renderImageAsync({ width, height }, (canvas) => {
+        canvas.scale(width / (region.width * options.cellSize), height / (region.height * options.cellSize));
+        return drawPatternInSteps(canvas, pattern, options, { signal });
     });
     const uri = `data:image/png;base64,${image.encodeToBase64()}`;
     image.dispose();

@@ -5,16 +5,15 @@ import { createFillPaint } from './createFillPaint.js';
 import { getDetailLevel } from './detailLevel.js';
 import { createCellShader } from './shaders/createCellShader.js';
 
-const BYTES_PER_TEXEL = 4;
-
 // Replaces pegs that are too small to draw, so that a white bead still differs from an empty cell.
-const PEG_TINT = 'rgba(52, 46, 55, 0.07)';
+const PEG_TINT = 'rgba(52, 46, 55, 0.1)';
 
 function createTileShader(pattern, { area, appearance, isMinified }) {
     const { width, height } = area;
-    const data = Skia.Data.fromBytes(createCellTexels(pattern, area, appearance));
+    const texels = createCellTexels(pattern, area, appearance);
+    const data = Skia.Data.fromBytes(new Uint8Array(texels.buffer));
     const imageInfo = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
-    const image = Skia.Image.MakeImage(imageInfo, data, width * BYTES_PER_TEXEL);
+    const image = Skia.Image.MakeImage(imageInfo, data, width * texels.BYTES_PER_ELEMENT);
     const shader = isMinified
         ? image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.Linear)
         : image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None);

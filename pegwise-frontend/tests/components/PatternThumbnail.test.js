@@ -17,6 +17,7 @@ async function renderThumbnail({ rows, boxSize = 40, contentFit }) {
 test.each([
     ['fits its box', { rows: ['12'] }, [40, 20]],
     ['covers its box with contentFit "cover"', { rows: ['12'], contentFit: 'cover' }, [80, 40]],
+    ['has a whole number of pixels per bead', { rows: ['123'] }, [42, 14]],
     ['is at least one pixel high', { rows: ['1'.repeat(600)] }, [40, 1]],
     ['is at most 560 pixels wide', { rows: ['1'.repeat(56)], boxSize: 800 }, [560, 10]],
 ])('a thumbnail %s', async (_, options, expectedSize) => {

@@ -17,7 +17,9 @@ function extractPixels(image) {
     image.dispose();
 
     const getRgba = (x, y) => Array.from(data.subarray((y * width + x) * 4, (y * width + x + 1) * 4));
-    return { width, height, data, getRgba, getHex: (x, y) => convertRgbToHex(...getRgba(x, y).slice(0, 3)) };
+    const getHex = (x, y) => convertRgbToHex(...getRgba(x, y).slice(0, 3));
+    const getRowHexes = (y) => Array.from({ length: width }, (_, x) => getHex(x, y));
+    return { width, height, data, getRgba, getHex, getRowHexes };
 }
 
 /** Returns the pixels of `draw(canvas)` on a white background. */
@@ -32,4 +34,8 @@ export function renderPixels(size, draw) {
 
 export function decodePixels(encodedBytes) {
     return extractPixels(Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(encodedBytes)));
+}
+
+export function getMaxChannelDifference(first, second) {
+    return first.data.reduce((max, value, index) => Math.max(max, Math.abs(value - second.data[index])), 0);
 }

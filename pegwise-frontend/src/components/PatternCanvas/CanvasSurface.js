@@ -14,6 +14,14 @@ const RULER_FONT_SIZE = 10;
 // An isolated color above this Lab lightness looks like the faded ones on a white board, so it gets a gray board.
 const MAX_LIGHTNESS_ON_WHITE = 86;
 
+/** Returns the color under the cells. White beads need a gray board, except in the chart view, which tints empty cells. */
+function getBoardColor({ palette }, { view, isolatedCellValue }) {
+    if (isolatedCellValue && palette[isolatedCellValue - 1].lab[0] > MAX_LIGHTNESS_ON_WHITE) {
+        return colors.borderStrong;
+    }
+    return view === 'chart' ? colors.surface : colors.border;
+}
+
 function createRulerFont(typeface) {
     const font = Skia.Font(typeface, RULER_FONT_SIZE);
     // Hinted advances space small digits unevenly.
@@ -23,14 +31,14 @@ function createRulerFont(typeface) {
 
 /** Returns what `drawCanvasFrame` draws around the pattern. A worklet captures it, so it holds no cell data. */
 function useDecoration({ pattern, appearance, typeface, symmetry, highlightedRow }) {
-    const { boardW, boardH, palette } = pattern;
-    const { hasGrid, hasBoardLines, isMirrored, isolatedCellValue } = appearance;
-    const isolatedLightness = isolatedCellValue ? palette[isolatedCellValue - 1].lab[0] : 0;
+    const { boardW, boardH } = pattern;
+    const { hasGrid, hasBoardLines, isMirrored } = appearance;
+    const boardColor = getBoardColor(pattern, appearance);
     const rulerFont = useMemo(() => typeface && createRulerFont(typeface), [typeface]);
 
     return useMemo(
         () => ({
-            boardColor: isolatedLightness > MAX_LIGHTNESS_ON_WHITE ? colors.borderStrong : colors.surface,
+            boardColor,
             boardSize: hasBoardLines ? { boardW, boardH } : null,
             pixelRatio: PixelRatio.get(),
             hasGrid,
@@ -39,7 +47,7 @@ function useDecoration({ pattern, appearance, typeface, symmetry, highlightedRow
             highlightedRow,
             rulerFont,
         }),
-        [isolatedLightness, hasBoardLines, boardW, boardH, hasGrid, isMirrored, symmetry, highlightedRow, rulerFont],
+        [boardColor, hasBoardLines, boardW, boardH, hasGrid, isMirrored, symmetry, highlightedRow, rulerFont],
     );
 }
 

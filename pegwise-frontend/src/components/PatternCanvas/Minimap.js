@@ -18,7 +18,7 @@ const REFRESH_DELAY_MS = 400;
 /** The whole region with the visible part outlined. A touch on it moves the canvas there. */
 export default function Minimap({ pattern, appearance, layout, viewport, transform }) {
     const { getText } = useLocalization();
-    const settledPattern = useDebouncedValue(pattern, REFRESH_DELAY_MS);
+    const debouncedPattern = useDebouncedValue(pattern, REFRESH_DELAY_MS);
     const { canvasBounds, gridBounds } = layout;
     const mapSize = Math.min(MAX_MAP_SIZE, Math.min(canvasBounds.width, canvasBounds.height) * MAX_CANVAS_FRACTION);
     const scale = mapSize / Math.max(gridBounds.width, gridBounds.height);
@@ -53,7 +53,7 @@ export default function Minimap({ pattern, appearance, layout, viewport, transfo
             <View accessible role="img" aria-label={getText('canvas.minimap')} style={[styles.frame, frameSize]}>
                 <View>
                     <PatternThumbnail
-                        pattern={settledPattern}
+                        pattern={debouncedPattern}
                         view="flat"
                         region={appearance.region}
                         isMirrored={appearance.isMirrored}

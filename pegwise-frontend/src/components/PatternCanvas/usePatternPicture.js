@@ -6,6 +6,9 @@ import { createPatternRecorder } from '../../rendering/canvas/createPatternRecor
 import { getRecordingRequest } from '../../rendering/canvas/getRecordingRequest.js';
 import { skiaRenderer } from '../../rendering/canvas/skiaRenderer.js';
 
+// A change this large is recorded in the next frame, so that the edit and its tiles do not block as one task.
+const MIN_LARGE_CHANGE_CELL_COUNT = 50_000;
+
 /**
  * Returns a shared value with the picture of the session's pattern, recorded on the JavaScript thread without a React
  * render. It is the only pattern data that the UI thread sees. That thread may still be drawing a replaced picture, so
@@ -20,16 +23,16 @@ export function usePatternPicture({ session, appearance, typeface, layout, trans
         [appearance, typeface],
     );
 
-    // One user action can change cells several times, and the microtask records only its final state.
+    // One user action can change cells several times, and the deferred task records only its final state.
     const scheduleRecording = useCallback(
-        (request = stateRef.current.request) => {
+        ({ request = stateRef.current.request, deferTask = queueMicrotask } = {}) => {
             const state = stateRef.current;
             state.request = request;
             if (state.isScheduled) {
                 return;
             }
             state.isScheduled = true;
-            queueMicrotask(() => {
+            deferTask(() => {
                 state.isScheduled = false;
                 if (state.recorder && state.request) {
                     picture.set(state.recorder.recordPattern(session.getProject(), state.request));
@@ -44,7 +47,8 @@ export function usePatternPicture({ session, appearance, typeface, layout, trans
         state.recorder = recorder;
         const unsubscribe = session.subscribeToCells(({ indices }) => {
             recorder.invalidateCells(session.getProject(), indices);
-            scheduleRecording();
+            const isLargeChange = indices.length >= MIN_LARGE_CHANGE_CELL_COUNT;
+            scheduleRecording({ deferTask: isLargeChange ? requestAnimationFrame : queueMicrotask });
         });
         return () => {
             unsubscribe();
@@ -59,7 +63,7 @@ export function usePatternPicture({ session, appearance, typeface, layout, trans
         () => getRecordingRequest(layout, transform.get()),
         (request, previousRequest) => {
             if (JSON.stringify(request) !== JSON.stringify(previousRequest)) {
-                scheduleOnRN(scheduleRecording, request);
+                scheduleOnRN(scheduleRecording, { request });
             }
         },
     );

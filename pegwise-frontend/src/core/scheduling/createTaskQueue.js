@@ -1,41 +1,27 @@
+import { assertNotAborted } from './abortError.js';
+
 const TIME_SLICE_MS = 8;
 
-/** Returns a queue that runs short synchronous tasks in order, and yields to the event loop between time slices. */
+/** Returns a queue that runs asynchronous tasks one at a time, and yields to the event loop between time slices. */
 export function createTaskQueue() {
-    const tasks = new Set();
-    let timeoutId = null;
+    let lastTask = null;
+    let sliceDeadline = 0;
 
-    function updateTimeout() {
-        if (tasks.size > 0) {
-            timeoutId ??= setTimeout(runTimeSlice, 0);
-        } else {
-            clearTimeout(timeoutId);
-            timeoutId = null;
+    async function runAfterTask(previousTask, runTask, signal) {
+        await Promise.allSettled([previousTask]);
+        if (Date.now() >= sliceDeadline && !signal?.aborted) {
+            await new Promise((resolve) => setTimeout(resolve, 0));
+            sliceDeadline = Date.now() + TIME_SLICE_MS;
         }
-    }
-
-    function runTimeSlice() {
-        timeoutId = null;
-        const deadline = Date.now() + TIME_SLICE_MS;
-        for (const runTask of tasks) {
-            tasks.delete(runTask);
-            runTask();
-            if (Date.now() >= deadline) {
-                break;
-            }
-        }
-        updateTimeout();
+        assertNotAborted(signal);
+        return runTask();
     }
 
     return {
-        /** Returns the function that removes `runTask` from the queue. */
-        enqueueTask(runTask) {
-            tasks.add(runTask);
-            updateTimeout();
-            return () => {
-                tasks.delete(runTask);
-                updateTimeout();
-            };
+        /** Settles as `runTask()` does. Rejects without calling it when `signal` is aborted first. */
+        enqueueTask(runTask, signal) {
+            lastTask = runAfterTask(lastTask, runTask, signal);
+            return lastTask;
         },
     };
 }

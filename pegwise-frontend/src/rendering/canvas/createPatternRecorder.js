@@ -1,17 +1,14 @@
-import { getCellPosition } from '../../core/editing/cellRuns.js';
-import { containsPoint, intersectRectangles } from '../../core/math/rectangle.js';
+import { hasOverlap } from '../../core/math/rectangle.js';
 import { getDisplayedArea } from '../appearance.js';
 import { TILE_MARGIN } from '../cellTexels.js';
 import { getDetailLevel, shouldDrawLabels } from '../detailLevel.js';
 import { createTileCache } from './createTileCache.js';
+import { getChangedAreas } from './getChangedAreas.js';
 
 const CELL_TILE_SIZE = 64;
 
 /** Label tiles are smaller than cell tiles, because each label is one call into Skia. */
 export const LABEL_TILE_SIZE = 16;
-
-// Locating a changed cell's tiles costs as much as 50 texels, so a larger change rebuilds every tile.
-const MAX_INCREMENTAL_CELL_COUNT = 1024;
 
 /** Returns whether `pattern` gives another color to a cell than `previous` did, without a change of its value. */
 function hasReplacedColors(previous, pattern) {
@@ -20,11 +17,6 @@ function hasReplacedColors(previous, pattern) {
         (previous.palette !== pattern.palette &&
             previous.palette.some((color, index) => index < pattern.palette.length && color !== pattern.palette[index]))
     );
-}
-
-function hasOverlap(a, b) {
-    const { width, height } = intersectRectangles(a, b);
-    return width * height > 0;
 }
 
 /**
@@ -44,16 +36,11 @@ export function createPatternRecorder({ renderer, appearance, typeface, pixelRat
     }
 
     function invalidateCells(pattern, cellIndices) {
-        if (cellIndices.length > MAX_INCREMENTAL_CELL_COUNT) {
-            clearTiles();
-            return;
-        }
-        for (const cellIndex of cellIndices) {
-            const { x, y } = getCellPosition(pattern, cellIndex);
-            const cell = getDisplayedArea({ x, y, width: 1, height: 1 }, appearance);
-            if (containsPoint(bounds, cell)) {
-                cellTiles.invalidateCell(cell);
-                labelTiles.invalidateCell(cell);
+        for (const storedArea of getChangedAreas(pattern, cellIndices)) {
+            const area = getDisplayedArea(storedArea, appearance);
+            if (hasOverlap(area, bounds)) {
+                cellTiles.invalidateArea(area);
+                labelTiles.invalidateArea(area);
             }
         }
     }

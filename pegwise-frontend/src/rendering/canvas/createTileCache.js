@@ -1,4 +1,4 @@
-import { alignRectangle, intersectRectangles } from '../../core/math/rectangle.js';
+import { alignRectangle, expandRectangle, intersectRectangles } from '../../core/math/rectangle.js';
 
 /**
  * Returns a cache of one picture per square tile of `bounds`. A tile's picture depends on its own cells and on those
@@ -6,8 +6,17 @@ import { alignRectangle, intersectRectangles } from '../../core/math/rectangle.j
  */
 export function createTileCache({ bounds, tileSize, margin, recordPicture }) {
     const columnCount = Math.ceil(bounds.width / tileSize);
-    const getTileIndex = (x, y) => Math.floor(y / tileSize) * columnCount + Math.floor(x / tileSize);
     const tiles = new Map();
+
+    /** Calls `visitTile(tileIndex, x, y)` for each tile that overlaps `area`, whether or not it is cached. */
+    function forEachTile(area, visitTile) {
+        const { x: left, y: top, width, height } = alignRectangle(intersectRectangles(area, bounds), tileSize);
+        for (let y = top; y < top + height; y += tileSize) {
+            for (let x = left; x < left + width; x += tileSize) {
+                visitTile((y * columnCount + x) / tileSize, x, y);
+            }
+        }
+    }
 
     function removeTile(tileIndex) {
         tiles.get(tileIndex)?.picture.dispose();
@@ -15,12 +24,7 @@ export function createTileCache({ bounds, tileSize, margin, recordPicture }) {
     }
 
     return {
-        invalidateCell({ x, y }) {
-            for (const cornerY of [y - margin, y + margin]) {
-                removeTile(getTileIndex(Math.max(x - margin, 0), cornerY));
-                removeTile(getTileIndex(Math.min(x + margin, bounds.width - 1), cornerY));
-            }
-        },
+        invalidateArea: (area) => forEachTile(expandRectangle(area, margin), removeTile),
 
         /** Removes the tiles for which `shouldRemove({ area, detailLevel })` is true: by default, all of them. */
         removeTiles(shouldRemove = () => true) {
@@ -33,20 +37,16 @@ export function createTileCache({ bounds, tileSize, margin, recordPicture }) {
 
         /** Draws the tiles that overlap `area`. A missing one is recorded with `drawTile(canvas, tileArea)`. */
         drawTiles(canvas, { area, detailLevel, drawTile }) {
-            const { x: left, y: top, width, height } = alignRectangle(intersectRectangles(area, bounds), tileSize);
-            for (let y = top; y < top + height; y += tileSize) {
-                for (let x = left; x < left + width; x += tileSize) {
-                    const tileIndex = getTileIndex(x, y);
-                    let tile = tiles.get(tileIndex);
-                    if (!tile) {
-                        const tileArea = intersectRectangles({ x, y, width: tileSize, height: tileSize }, bounds);
-                        const picture = recordPicture(tileArea, (tileCanvas) => drawTile(tileCanvas, tileArea));
-                        tile = { area: tileArea, detailLevel, picture };
-                        tiles.set(tileIndex, tile);
-                    }
-                    canvas.drawPicture(tile.picture);
+            forEachTile(area, (tileIndex, x, y) => {
+                let tile = tiles.get(tileIndex);
+                if (!tile) {
+                    const tileArea = intersectRectangles({ x, y, width: tileSize, height: tileSize }, bounds);
+                    const picture = recordPicture(tileArea, (tileCanvas) => drawTile(tileCanvas, tileArea));
+                    tile = { area: tileArea, detailLevel, picture };
+                    tiles.set(tileIndex, tile);
                 }
-            }
+                canvas.drawPicture(tile.picture);
+            });
         },
     };
 }

@@ -7,8 +7,7 @@ import { drawRuler } from '../drawRuler.js';
 import { fillRectangle } from '../fillRectangle.js';
 
 const OUTLINE_WIDTH = 2;
-// A white edge keeps a dark line visible on dark beads.
-const HALO_WIDTH = 1;
+const BORDER_WIDTH = 1;
 
 function getCanvasRectangle(area, { x, y, cellSize }) {
     'worklet';
@@ -20,13 +19,18 @@ function getCanvasRectangle(area, { x, y, cellSize }) {
     };
 }
 
-/** Draws each of `lines`, which are rectangles with a width or a height of 0. */
-function drawHaloLines(canvas, lines, color) {
+/** Fills `rectangles`, and draws one border around their union. */
+function fillWithBorder(canvas, rectangles, { color, borderColor }) {
     'worklet';
-    lines.forEach((line) =>
-        fillRectangle(canvas, expandRectangle(line, OUTLINE_WIDTH / 2 + HALO_WIDTH), colors.surface),
-    );
-    lines.forEach((line) => fillRectangle(canvas, expandRectangle(line, OUTLINE_WIDTH / 2), color));
+    rectangles.forEach((rectangle) => fillRectangle(canvas, expandRectangle(rectangle, BORDER_WIDTH), borderColor));
+    rectangles.forEach((rectangle) => fillRectangle(canvas, rectangle, color));
+}
+
+/** Draws `lines`, which are rectangles with a width or a height of 0. A white border keeps them visible on dark beads. */
+function drawLines(canvas, lines, color) {
+    'worklet';
+    const rectangles = lines.map((line) => expandRectangle(line, OUTLINE_WIDTH / 2));
+    fillWithBorder(canvas, rectangles, { color, borderColor: colors.surface });
 }
 
 /** Draws the line outside `rectangle`, so that it hides nothing of small cells. */
@@ -39,7 +43,7 @@ function drawOutline(canvas, rectangle) {
         { x, y, width: 0, height },
         { x: x + width, y, width: 0, height },
     ];
-    drawHaloLines(canvas, edges, colors.textPrimary);
+    drawLines(canvas, edges, colors.textPrimary);
 }
 
 function drawSymmetryAxes(canvas, { x, y, width, height }, { isLeftRight, isTopBottom }) {
@@ -51,7 +55,7 @@ function drawSymmetryAxes(canvas, { x, y, width, height }, { isLeftRight, isTopB
     if (isTopBottom) {
         axes.push({ x, y: y + height / 2, width, height: 0 });
     }
-    drawHaloLines(canvas, axes, colors.success);
+    drawLines(canvas, axes, colors.success);
 }
 
 /** Draws the rulers along the grid's top and left edges, or along the canvas's once those edges are out of view. */
@@ -67,9 +71,12 @@ function drawStickyRulers(canvas, { layout, transform, rowRectangle, font }) {
     });
     const top = { x, y: y - RULER_SIZE, width, height: RULER_SIZE };
     const left = { x: x - RULER_SIZE, y, width: RULER_SIZE, height };
+    const strips = [
+        { ...left, y: top.y, height: RULER_SIZE + height },
+        { ...top, x: left.x, width: RULER_SIZE + width },
+    ];
 
-    fillRectangle(canvas, { x: left.x, y: top.y, width: RULER_SIZE + width, height: RULER_SIZE }, colors.background);
-    fillRectangle(canvas, { x: left.x, y: top.y, width: RULER_SIZE, height: RULER_SIZE + height }, colors.background);
+    fillWithBorder(canvas, strips, { color: colors.surface, borderColor: colors.borderStrong });
     if (rowRectangle) {
         const rowStrip = { x: left.x, y: rowRectangle.y, width: RULER_SIZE, height: rowRectangle.height };
         fillRectangle(canvas, intersectRectangles(rowStrip, left), colors.accent);
@@ -108,8 +115,7 @@ export function drawCanvasFrame(canvas, { layout, transform, patternPicture, sel
             ? null
             : getCanvasRectangle({ x: 0, y: highlightedRow, width: gridBounds.width, height: 1 }, transform);
 
-    fillRectangle(canvas, expandRectangle(gridRectangle, 1), colors.borderStrong);
-    fillRectangle(canvas, gridRectangle, boardColor);
+    fillWithBorder(canvas, [gridRectangle], { color: boardColor, borderColor: colors.borderStrong });
     if (patternPicture) {
         canvas.save();
         canvas.translate(transform.x, transform.y);

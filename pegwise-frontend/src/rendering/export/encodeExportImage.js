@@ -1,7 +1,6 @@
 import { layoutChartImage } from '../../core/chartExport/png/chartImage.js';
 import { measureImage } from '../../core/chartExport/png/planImages.js';
-import { drawPatternInSteps } from '../drawPattern.js';
-import { drawBeadPicture } from './drawBeadPicture.js';
+import { drawPatternInSteps } from '../drawPatternInSteps.js';
 import { drawShapes } from './drawShapes.js';
 import { encodeDrawing } from './encodeDrawing.js';
 
@@ -13,9 +12,6 @@ const MIN_ROUNDED_CELL_PIXELS = 3;
 function drawExportImage(canvas, plan, image, { cellSize, fonts, ...taskOptions }) {
     if (plan.style === 'chart') {
         return drawShapes(canvas, layoutChartImage(plan, image), { scale: cellSize, fonts, ...taskOptions });
-    }
-    if (plan.style === 'beads' && Number.isInteger(cellSize)) {
-        return drawBeadPicture(canvas, image.pattern, { cellSize, ...taskOptions });
     }
     return drawPatternInSteps(canvas, image.pattern, { ...APPEARANCES[plan.style], cellSize }, taskOptions);
 }

@@ -6,25 +6,28 @@ const formatColor = (hex) => `half4(half3(${convertHexToRgb(hex).join(', ')}) / 
 const formatThreshold = (lowerAlpha, upperAlpha) => ((lowerAlpha + upperAlpha) / 2 / 255).toFixed(3);
 
 /**
- * Returns the SkSL that draws the cells of a tile. `beadSource` defines the look of one view as
- * `half4 drawBead(float2 center, float2 offset, half3 color)`. Lengths are in cells, `offset` is relative to the
- * cell's center, and returned colors are premultiplied.
+ * Returns the SkSL that draws the cells of a tile. `viewSource` defines the look of one view as the functions
+ * `drawBead(center, offset, color)` and `drawEmptyCell(center, offset)`. Lengths are in cells, `offset` is relative to
+ * the cell's center, and returned colors are premultiplied.
  *
  * Skia's CPU backend evaluates both sides of a branch, but skips a call that no pixel reaches: hence `noinline`.
  */
-export function createCellShaderSource(beadSource) {
+export function createCellShaderSource(viewSource) {
     return `
 uniform shader tile;
 // The width of an antialiased edge.
 uniform float edgeWidth;
 // From 0 for the smallest beads to 1 for large ones. Small beads have less contrast, which prevents moire.
 uniform float detail;
-uniform float pegOpacity;
+// 1 or 0.
+uniform float hasPegs;
 
 const half4 PEG_COLOR = ${formatColor(colors.textPrimary)};
 const half4 MARK_COLOR = ${formatColor(colors.success)};
 const half4 FLAG_COLOR = ${formatColor(colors.error)};
+const float2 LIGHT_DIRECTION = float2(-0.6, -0.8);
 const float PEG_RADIUS = 0.115;
+const float PEG_OPACITY = 0.22;
 const float MARK_STROKE_RADIUS = 0.06;
 const float FLAG_INSET = 0.38;
 
@@ -64,12 +67,17 @@ noinline half4 drawMark(half4 bead, float2 offset, half3 color) {
 }
 
 noinline half4 drawFlag(half4 bead, float2 offset) {
-    float borderDistance = FLAG_INSET - max(abs(offset.x), abs(offset.y));
+    // The border of a small cell fills it.
+    float borderDistance = mix(-1, FLAG_INSET, sqrt(detail)) - max(abs(offset.x), abs(offset.y));
     half4 separatedBead = mix(bead, half4(1), getCoverage(borderDistance - 0.07));
     return mix(separatedBead, FLAG_COLOR, getCoverage(borderDistance));
 }
 
-${beadSource}
+noinline half4 drawPeg(float2 offset) {
+    return PEG_COLOR * (hasPegs * PEG_OPACITY * getCoverage(length(offset) - PEG_RADIUS));
+}
+
+${viewSource}
 
 noinline half4 drawState(half4 bead, float2 offset, half4 texel) {
     if (texel.a > ${formatThreshold(STATE_ALPHAS.marked, STATE_ALPHAS.flagged)}) {
@@ -81,16 +89,12 @@ noinline half4 drawState(half4 bead, float2 offset, half4 texel) {
     return bead * texel.a;
 }
 
-noinline half4 drawPeg(float2 offset) {
-    return PEG_COLOR * (pegOpacity * getCoverage(length(offset) - PEG_RADIUS));
-}
-
 half4 main(float2 position) {
     float2 center = floor(position) + 0.5;
     float2 offset = position - center;
     half4 texel = tile.eval(center);
     if (texel.a == 0) {
-        return drawPeg(offset);
+        return drawEmptyCell(center, offset);
     }
     half4 bead = drawBead(center, offset, texel.rgb / texel.a);
     if (texel.a < ${formatThreshold(STATE_ALPHAS.flagged, STATE_ALPHAS.normal)}) {
