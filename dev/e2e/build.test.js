@@ -14,9 +14,12 @@ function openBuild(testContext, gridSize) {
     });
 }
 
+/** Opens the first board and turns the row guide off, which fits the board to the canvas. */
 async function openFirstBoard(testContext) {
     const app = await openBuild(testContext, 58);
     await app.pressButton('build.startBoard', { number: 1 });
+    await app.pressButton('build.row.guide');
+    await app.page.getByRole('button', { name: app.getText('canvas.zoomIn') }).waitFor();
     const canvas = await locatePatternCanvas(app.page, BOARD_SIZE);
     await canvas.waitUntilStill();
     return { ...app, canvas };

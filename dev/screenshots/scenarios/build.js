@@ -66,6 +66,17 @@ export const scenarios = [
             await waitForText('build.reset.projectTitle');
         },
     },
+    {
+        name: 'build-board-first-row',
+        createSeed: createProjectSeed({ brandId: 'perler' }),
+        route: BOARD_ROUTE,
+    },
+    {
+        name: 'build-board-without-guide',
+        createSeed: createIsolatedSeed,
+        route: BOARD_ROUTE,
+        runSteps: ({ pressButton }) => pressButton('build.row.guide'),
+    },
     { name: 'build-board-isolated', createSeed: createIsolatedSeed, route: BOARD_ROUTE },
     {
         name: 'build-board-all-colors',
@@ -94,5 +105,14 @@ export const scenarios = [
         createSeed: createProjectSeed({ ...FOX_FIELDS, markedFraction: 1 }),
         route: SELECTOR_ROUTE,
         runSteps: ({ pressButton }) => pressButton('build.finishUp'),
+    },
+    {
+        name: 'build-celebration-deducted',
+        createSeed: createProjectSeed({ markedFraction: 1 }),
+        route: SELECTOR_ROUTE,
+        async runSteps({ pressButton }) {
+            await pressButton('build.finishUp');
+            await pressButton('build.celebration.deduct');
+        },
     },
 ];

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useLocalization } from '../contexts/LocalizationContext.js';
 import { useOpenProject } from '../contexts/OpenProjectContext.js';
 import { getBoardCount } from '../core/boards/boardLayout.js';
+import { updateBoardSettings } from '../core/boards/buildPosition.js';
 import { SECONDS_PER_BEAD_RANGE } from '../core/project/limits.js';
 import { useBoardFields } from '../hooks/useBoardFields.js';
 import { useNumberField } from '../hooks/useNumberField.js';
@@ -13,13 +14,13 @@ import Divider from './Divider.js';
 import MirrorSwitchRow from './MirrorSwitchRow.js';
 import SecondsPerBeadRow from './SecondsPerBeadRow.js';
 
-/** Edits the board size, pace and mirroring of the open project. Marks belong to cells, so they are all kept. */
+/** Edits the board size, seconds per bead and mirroring of the open project. Every mark is kept. */
 export default function BoardSetupSheet({ onClose }) {
     const { getText } = useLocalization();
     const { project, session } = useOpenProject();
-    const [changedFields, setChangedFields] = useState({});
-    const draft = { ...project, ...changedFields };
-    const updateDraft = (fields) => setChangedFields((previousFields) => ({ ...previousFields, ...fields }));
+    const { boardW, boardH, pegPitchMm, secondsPerBead } = project;
+    const [draft, setDraft] = useState({ boardW, boardH, pegPitchMm, secondsPerBead });
+    const updateDraft = (fields) => setDraft((previousDraft) => ({ ...previousDraft, ...fields }));
     const boardFields = useBoardFields({ board: draft, onChange: updateDraft });
     const secondsField = useNumberField({
         value: draft.secondsPerBead,
@@ -28,15 +29,14 @@ export default function BoardSetupSheet({ onClose }) {
     });
 
     function applyDraft() {
-        const isBoardSizeChanged = draft.boardW !== project.boardW || draft.boardH !== project.boardH;
-        session.updateProject({ ...changedFields, buildPosition: isBoardSizeChanged ? null : project.buildPosition });
+        updateBoardSettings(session, draft);
         onClose();
     }
 
     return (
         <BottomSheet
             title={getText('build.setup.title')}
-            subtitle={getText('build.setup.subtitle', { count: getBoardCount(draft) })}
+            subtitle={getText('build.setup.subtitle', { count: getBoardCount({ ...project, ...draft }) })}
             footer={
                 <Button
                     label={getText('common.apply')}

@@ -234,9 +234,19 @@ test('a change in an open operation is drawn without a React render', async () =
     expect(onRender).not.toHaveBeenCalled();
 });
 
-test('the highlighted row has a dark outline', async () => {
-    const { getCellCenter } = await renderCanvas({ highlightedRow: 3 });
-    const { x, y } = getCellCenter([5, 2.5]);
+describe('a followed cell', () => {
+    // At 20 points per cell: the second column beside the ruler, and the eleventh row from the top.
+    const FOLLOWED_POINT = { x: 54, y: 234 };
 
-    expect(readFrameHex({ x, y: y - 1.5 })).toBe('#342E37');
+    test('is zoomed in on', async () => {
+        await renderCanvas({ followedCell: { x: 10, y: 10 } });
+
+        await waitFor(() => expect(readFrameHex(FOLLOWED_POINT)).toBe(BLUE));
+    });
+
+    test('has a dark outline around its row', async () => {
+        await renderCanvas({ followedCell: { x: 10, y: 10 } });
+
+        await waitFor(() => expect(readFrameHex({ x: 200, y: FOLLOWED_POINT.y - 11.5 })).toBe('#342E37'));
+    });
 });

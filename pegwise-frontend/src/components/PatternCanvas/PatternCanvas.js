@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useMemo } from 'react';
+import { useImperativeHandle, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,7 +24,7 @@ function MeasuredCanvas({
     view = 'chart',
     hasGrid = true,
     isStrokeEnabled = false,
-    highlightedRow = null,
+    followedCell = null,
     selection = null,
     symmetry = null,
     onStrokeStart,
@@ -37,7 +37,7 @@ function MeasuredCanvas({
     const appearance = usePatternAppearance(pattern, { ...appearanceOptions, view, hasGrid });
     const { region } = appearance;
     const layout = useMemo(() => createCanvasLayout(size, region), [size, region]);
-    const { viewport, transform, commands } = useViewport(layout, region);
+    const { viewport, transform, commands } = useViewport(layout, region, followedCell);
     const strokeTracker = useStrokeTracker({
         pattern,
         appearance,
@@ -53,12 +53,6 @@ function MeasuredCanvas({
         showCell: ({ x, y }) => commands.showCell(getDisplayedArea({ x, y, width: 1, height: 1 }, appearance)),
     }));
 
-    useEffect(() => {
-        if (highlightedRow !== null) {
-            commands.showRow(highlightedRow);
-        }
-    }, [commands, highlightedRow]);
-
     return (
         <>
             <GestureDetector gesture={gesture}>
@@ -68,7 +62,7 @@ function MeasuredCanvas({
                         session={session}
                         selection={selection}
                         symmetry={symmetry}
-                        highlightedRow={highlightedRow}
+                        highlightedRow={followedCell?.y ?? null}
                     />
                     {renderOverlay?.({ layout, transform })}
                 </View>
@@ -86,7 +80,7 @@ function MeasuredCanvas({
  *
  * - `controls`: buttons for the floating toolbar.
  * - `renderOverlay({ layout, transform })`: a layer over the pattern. `transform` is a shared value of `getTransform`.
- * - `highlightedRow`: the index in the region of a row to outline and keep in view.
+ * - `followedCell`: the displayed `{ x, y }` in the region of a cell to keep in view. Its row is outlined.
  * - `selection`: a shared value with a rectangle of stored cells to outline, or `null`.
  * - `symmetry`: `{ isLeftRight, isTopBottom }`, the axes to draw.
  * - `isStrokeEnabled`: one finger calls `onStrokeStart(segment)`, `onStrokeMove(segment)`, then `onStrokeEnd()`, or

@@ -5,14 +5,17 @@ import {
     centerViewport,
     clampViewport,
     FITTED_VIEWPORT,
+    followCell,
     getTransform,
-    revealRow,
 } from '../../core/viewport/viewport.js';
+import { MIN_LABEL_CELL_SIZE } from '../../rendering/detailLevel.js';
 import { ANIMATION_DURATION_MS } from '../../styles/tokens.js';
 
 // Large enough to read a label and to tap one cell.
 const DETAIL_CELL_SIZE = 26;
 const MIN_ZOOM_IN_FACTOR = 2;
+// Shows labels and as much of a row as possible. Clamping turns the pan into the left edge of the grid.
+const FOLLOWING_VIEWPORT = { panX: Infinity, panY: 0, cellSize: 20 };
 
 /** Animates the shared value `viewport` to `target`, slowing down all the way. */
 export function animateViewport(viewport, { layout, target, duration }) {
@@ -52,10 +55,10 @@ function createCommands(viewport, layout) {
                 return FITTED_VIEWPORT;
             });
         },
-        showRow(rowIndex) {
+        panToCell(cell) {
             moveViewport((current) => {
                 'worklet';
-                return revealRow(layout, current, rowIndex);
+                return followCell(layout, current, cell);
             });
         },
         showCell: ({ x, y }) => zoomToPoint({ x: x + 0.5, y: y + 0.5 }, DETAIL_CELL_SIZE),
@@ -69,14 +72,26 @@ function createCommands(viewport, layout) {
 
 /**
  * Returns the shared values `viewport` and `transform`, and the `commands` that move them from the JavaScript thread.
- * A new `region` resets the viewport.
+ * A new `region` resets the viewport. A `followedCell` zooms in once, when the fitted grid has no labels, and after
+ * that it only pans.
  */
-export function useViewport(layout, region) {
+export function useViewport(layout, region, followedCell = null) {
     const viewport = useSharedValue(FITTED_VIEWPORT);
     const transform = useDerivedValue(() => getTransform(layout, viewport.get()));
     const commands = useMemo(() => createCommands(viewport, layout), [viewport, layout]);
+    const shouldZoomIn = followedCell !== null && layout.fitCellSize < MIN_LABEL_CELL_SIZE;
+    const { x, y } = followedCell ?? {};
 
-    useEffect(() => viewport.set(FITTED_VIEWPORT), [viewport, region]);
+    useEffect(
+        () => viewport.set(shouldZoomIn ? FOLLOWING_VIEWPORT : FITTED_VIEWPORT),
+        [viewport, region, shouldZoomIn],
+    );
+
+    useEffect(() => {
+        if (x !== undefined) {
+            commands.panToCell({ x, y });
+        }
+    }, [commands, x, y]);
 
     return { viewport, transform, commands };
 }

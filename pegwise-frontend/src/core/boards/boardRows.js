@@ -25,6 +25,15 @@ export function getRowRuns({ widthCells, cells, progress }, rowIndex, isolatedCe
     return run.cellValue === EMPTY_CELL ? runs.slice(0, -1) : runs;
 }
 
+/** Returns the column of the first unmarked selected bead of a row, or else of its first selected bead, or else 0. */
+export function findNextColumnIndex({ widthCells, cells, progress }, rowIndex, isolatedCellValue) {
+    const rowOffset = rowIndex * widthCells;
+    const beadColumns = [...Array(widthCells).keys()].filter((x) =>
+        isSelectedBead(cells[rowOffset + x], isolatedCellValue),
+    );
+    return beadColumns.find((x) => progress[rowOffset + x] === 0) ?? beadColumns[0] ?? 0;
+}
+
 /** Returns the indices of the rows that hold a selected bead, and of those where one is still unmarked. */
 export function findSelectedRows({ widthCells, heightCells, cells, progress }, isolatedCellValue) {
     const rowIndices = [];

@@ -9,12 +9,15 @@ import { findSelectedRows } from './boardRows.js';
  * `rowIndex` is `null` while the row guide is off.
  */
 
+// Stands in for a `buildPosition` of `null`, so that a build starts with the row guide on.
+const INITIAL_POSITION = { boardIndex: null, colorCode: null, rowIndex: 0 };
+
 /** Returns the colors of a board with their counts, most used first. Marking does not change the order. */
 export function getBoardLegend(boardPattern) {
     return countBeads(boardPattern).sort((a, b) => b.beadCount - a.beadCount || a.cellValue - b.cellValue);
 }
 
-/** Returns the stored board when it still has beads, or else the first board that has any. */
+/** Returns the stored board when it still has beads, or else the first unfinished board, or else the first with beads. */
 export function getCurrentBoardIndex({ buildPosition }, buildProgress) {
     const { beadCounts } = buildProgress;
     if (beadCounts[buildPosition?.boardIndex] > 0) {
@@ -56,8 +59,8 @@ export function advancePosition(position, boardPattern) {
 }
 
 /** Returns the position at which a board opens. The row guide carries over, and so does a color that is left there. */
-function getOpeningPosition(project, boardIndex) {
-    const position = project.buildPosition ?? { boardIndex, colorCode: null, rowIndex: null };
+export function getOpeningPosition(project, boardIndex) {
+    const position = project.buildPosition ?? INITIAL_POSITION;
     if (position.boardIndex === boardIndex) {
         return position;
     }
@@ -70,4 +73,11 @@ function getOpeningPosition(project, boardIndex) {
 
 export function selectBoard(session, boardIndex) {
     session.updateProject({ buildPosition: getOpeningPosition(session.getProject(), boardIndex) });
+}
+
+/** Stores `fields`, which include `boardW` and `boardH`. A new size renumbers the boards, so it clears the position. */
+export function updateBoardSettings(session, fields) {
+    const { boardW, boardH, buildPosition } = session.getProject();
+    const isResized = fields.boardW !== boardW || fields.boardH !== boardH;
+    session.updateProject({ ...fields, buildPosition: isResized ? null : buildPosition });
 }

@@ -1,7 +1,7 @@
 import { getBoard } from './boardLayout.js';
 import { extractBoardPattern } from './boardPattern.js';
 import { isSelectedBead } from './boardRows.js';
-import { advancePosition } from './buildPosition.js';
+import { advancePosition, getOpeningPosition, isolateColor } from './buildPosition.js';
 
 /** Returns the indices of the cells in the rectangle `{ x, y, width, height }` whose `progress` equals `mark`. */
 function findCellIndices({ widthCells, progress }, { x, y, width, height }, mark) {
@@ -64,9 +64,24 @@ export function markRectangle(session, rectangle, selection) {
     stroke.commitStroke();
 }
 
-/** Unmarks every bead in `rectangle`, as one operation. */
-export function unmarkRectangle(session, rectangle) {
+function beginReset(session, rectangle) {
     session.beginOperation('marking');
     session.setMarks(findCellIndices(session.getProject(), rectangle, 1), false);
+}
+
+/** Unmarks every bead of `board` and moves the position to its start, as one operation. */
+export function resetBoardProgress(session, board) {
+    beginReset(session, board);
+    const project = session.getProject();
+    const position = getOpeningPosition(project, board.boardIndex);
+    session.setFields({ buildPosition: isolateColor(position, extractBoardPattern(project, board), null) });
+    session.commitOperation();
+}
+
+/** Unmarks every bead and clears the position, as one operation. */
+export function resetProjectProgress(session) {
+    const { widthCells, heightCells } = session.getProject();
+    beginReset(session, { x: 0, y: 0, width: widthCells, height: heightCells });
+    session.setFields({ buildPosition: null });
     session.commitOperation();
 }

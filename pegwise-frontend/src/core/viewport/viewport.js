@@ -12,6 +12,8 @@ export const FITTED_VIEWPORT = { panX: 0, panY: 0, cellSize: 0 };
 
 // How far an edge of the grid can be pulled into the canvas, which frees the cells under the minimap.
 const OVERSCROLL = 96;
+// A followed cell beyond this fraction of the view's width has too little of its row visible after it.
+const MAX_FOLLOWED_CELL_FRACTION = 2 / 3;
 
 function clampPan(pan, { cellCount, cellSize, fitCellSize, fitLength }) {
     'worklet';
@@ -107,12 +109,15 @@ export function centerViewport(layout, gridPoint, cellSize) {
     });
 }
 
-/** Pans vertically by the least distance that shows the row and both of its neighbors. */
-export function revealRow(layout, viewport, rowIndex) {
+/** Pans to center the row of `cell`. It pans horizontally only by whole pages, so cells stay still between taps. */
+export function followCell(layout, viewport, cell) {
     'worklet';
-    const { fitBounds } = layout;
-    const { y, cellSize } = getTransform(layout, viewport);
-    const minOffset = fitBounds.y - (y + (rowIndex - 1) * cellSize);
-    const maxOffset = fitBounds.y + fitBounds.height - (y + (rowIndex + 2) * cellSize);
-    return panViewport(layout, viewport, { x: 0, y: clampNumber(0, minOffset, maxOffset) });
+    const { fitBounds, gridBounds } = layout;
+    const { x, y, cellSize } = getTransform(layout, viewport);
+    const cellOffset = x + (cell.x + 0.5) * cellSize - fitBounds.x;
+    const isColumnInView = cellOffset >= 0 && cellOffset <= MAX_FOLLOWED_CELL_FRACTION * fitBounds.width;
+    const maxScrollX = Math.max(0, gridBounds.width * cellSize - fitBounds.width);
+    const scrollX = clampNumber(isColumnInView ? fitBounds.x - x : (cell.x - 1) * cellSize, 0, maxScrollX);
+    const scrollY = Math.max(0, (cell.y + 0.5) * cellSize - fitBounds.height / 2);
+    return panViewport(layout, viewport, { x: fitBounds.x - scrollX - x, y: fitBounds.y - scrollY - y });
 }

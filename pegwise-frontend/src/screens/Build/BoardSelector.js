@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BoardGrid from '../../components/BoardGrid/BoardGrid.js';
 import BuildSummary from '../../components/BuildSummary.js';
 import Button from '../../components/Button.js';
-import CelebrationDialog from '../../components/CelebrationDialog/CelebrationDialog.js';
+import CelebrationSheet from '../../components/CelebrationSheet/CelebrationSheet.js';
 import ListCard from '../../components/ListCard.js';
 import MirrorSwitchRow from '../../components/MirrorSwitchRow.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
@@ -72,7 +72,7 @@ export default function BoardSelector({ onOpenSetup }) {
                 <Button {...mainAction} />
             </View>
             {isSearching && <GoToBoardDialog onSelect={openBoard} onClose={() => setIsSearching(false)} />}
-            {isCelebrating && <CelebrationDialog onClose={() => setIsCelebrating(false)} />}
+            {isCelebrating && <CelebrationSheet onClose={() => setIsCelebrating(false)} />}
         </View>
     );
 }

@@ -5,24 +5,20 @@ import EmptyState from '../../components/EmptyState.js';
 import KeepScreenOn from '../../components/KeepScreenOn.js';
 import ProjectScreen from '../../components/ProjectScreen.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { useBuildMenuItems } from '../../hooks/useBuildMenuItems.js';
 import { useBuildProgress } from '../../hooks/useBuildProgress.js';
-import { useResetMenuItems } from '../../hooks/useResetMenuItems.js';
 import { resetToRoute } from '../../utilities/resetToRoute.js';
 import BoardSelector from './BoardSelector.js';
 
 export default function BuildScreen({ navigation, route }) {
     const { getText } = useLocalization();
     const { beadCount } = useBuildProgress();
-    const resetMenuItems = useResetMenuItems();
     const [isSetupOpen, setIsSetupOpen] = useState(false);
     const openSetup = () => setIsSetupOpen(true);
+    const menuItems = useBuildMenuItems({ onOpenSetup: openSetup });
 
     return (
-        <ProjectScreen
-            activeTab="Build"
-            hasBackdrop
-            menuItems={[{ label: getText('build.setup.title'), onSelect: openSetup }, ...resetMenuItems]}
-        >
+        <ProjectScreen activeTab="Build" hasBackdrop menuItems={menuItems}>
             <KeepScreenOn />
             {beadCount > 0 ? (
                 <BoardSelector onOpenSetup={openSetup} />

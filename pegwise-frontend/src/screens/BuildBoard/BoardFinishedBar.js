@@ -25,7 +25,6 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: spacing.sm,
         padding: spacing.md,
-        backgroundColor: colors.accent,
     },
     message: { flexShrink: 1 },
 });

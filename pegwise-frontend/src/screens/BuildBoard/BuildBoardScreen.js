@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppliedInsets from '../../components/AppliedInsets.js';
 import BoardSetupSheet from '../../components/BoardSetupSheet.js';
-import CelebrationDialog from '../../components/CelebrationDialog/CelebrationDialog.js';
+import CelebrationSheet from '../../components/CelebrationSheet/CelebrationSheet.js';
 import HeaderButton from '../../components/HeaderButton.js';
 import KeepScreenOn from '../../components/KeepScreenOn.js';
 import ProjectScreen from '../../components/ProjectScreen.js';
@@ -12,11 +12,12 @@ import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { getBoardCount } from '../../core/boards/boardLayout.js';
 import { getProgressPercent } from '../../core/boards/getProgressPercent.js';
+import { useBuildMenuItems } from '../../hooks/useBuildMenuItems.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useResetMenuItems } from '../../hooks/useResetMenuItems.js';
 import { formatTimeLeft } from '../../utilities/formatTimeLeft.js';
 import BoardPanel from './BoardPanel.js';
+import BoardToolbarButtons from './BoardToolbarButtons.js';
 import BoardView from './BoardView.js';
 import MainActionButton from './MainActionButton.js';
 import { useBoardState } from './useBoardState.js';
@@ -30,10 +31,10 @@ export default function BuildBoardScreen() {
     const boardState = useBoardState();
     const marking = useMarking(boardState);
     const { board, boardProgress } = boardState;
-    const resetMenuItems = useResetMenuItems(board);
     const [isCelebrating, setIsCelebrating] = useCelebration();
     const [isSetupOpen, setIsSetupOpen] = useState(false);
     const [isFullScreen, setIsFullScreen] = useState(false);
+    const menuItems = useBuildMenuItems({ board, onOpenSetup: () => setIsSetupOpen(true) });
     useHardwareBack(() => setIsFullScreen(false), isFullScreen);
 
     const undoAction = {
@@ -45,6 +46,15 @@ export default function BuildBoardScreen() {
     const mainAction = (
         <MainActionButton boardState={boardState} marking={marking} onFinish={() => setIsCelebrating(true)} />
     );
+    const toolbarButtons = (
+        <BoardToolbarButtons
+            boardState={boardState}
+            marking={marking}
+            undoAction={undoAction}
+            isFullScreen={isFullScreen}
+            onToggleFullScreen={() => setIsFullScreen(!isFullScreen)}
+        />
+    );
 
     return (
         <ProjectScreen
@@ -55,31 +65,26 @@ export default function BuildBoardScreen() {
                 timeLeft: formatTimeLeft(boardProgress, project.secondsPerBead, getText),
             })}
             headerActions={<HeaderButton {...undoAction} />}
-            menuItems={[
-                { label: getText('build.setup.title'), onSelect: () => setIsSetupOpen(true) },
-                ...resetMenuItems,
-            ]}
+            menuItems={menuItems}
             isBottomBarHidden
             isFullScreen={isFullScreen}
         >
             <KeepScreenOn />
-            {isFullScreen && <StatusBar hidden />}
+            {isFullScreen && <StatusBar hidden style="dark" />}
             {/* A board is about square, so a portrait tablet also gives it the full width. */}
             <View style={[styles.panes, isLandscape && styles.sideBySidePanes]}>
                 <AppliedInsets isBottomApplied={!isFullScreen && !isLandscape}>
                     <BoardView
                         boardState={boardState}
                         marking={marking}
-                        mainAction={mainAction}
-                        undoAction={undoAction}
-                        isFullScreen={isFullScreen}
-                        onToggleFullScreen={() => setIsFullScreen(!isFullScreen)}
+                        controls={toolbarButtons}
+                        finishedAction={isFullScreen && mainAction}
                     />
                 </AppliedInsets>
                 {!isFullScreen && <BoardPanel boardState={boardState} marking={marking} mainAction={mainAction} />}
             </View>
             {isSetupOpen && <BoardSetupSheet onClose={() => setIsSetupOpen(false)} />}
-            {isCelebrating && <CelebrationDialog onClose={() => setIsCelebrating(false)} />}
+            {isCelebrating && <CelebrationSheet onClose={() => setIsCelebrating(false)} />}
         </ProjectScreen>
     );
 }

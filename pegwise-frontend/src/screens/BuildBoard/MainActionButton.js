@@ -14,10 +14,10 @@ import { useLayout } from '../../hooks/useLayout.js';
 // The icon and the longest word. With less room, as with large text, the button wraps to its own line.
 const MIN_WIDTH = 140;
 
-/** The next step, always under the thumb: complete the selection, open the next board, or finish the piece. */
+/** The next step: complete the selection, open the next board, or finish the piece. */
 export default function MainActionButton({ boardState, marking, onFinish }) {
     const { getText } = useLocalization();
-    const { isNarrow, isCompactHeight } = useLayout();
+    const { isNarrow, isTwoPane } = useLayout();
     const fontScale = useFontScale();
     const { session } = useOpenProject();
     const buildProgress = useBuildProgress();
@@ -32,20 +32,22 @@ export default function MainActionButton({ boardState, marking, onFinish }) {
             const label = getText('build.nextBoard', { number: nextBoardIndex + 1 });
             return { label, icon: ArrowRight, onPress: () => selectBoard(session, nextBoardIndex) };
         }
-        return {
-            label: isolatedEntry
-                ? getText('build.completeColor', { code: isolatedEntry.color.code })
-                : getText('build.completeBoard'),
+        const completion = {
             icon: CheckCheck,
             isDisabled: !marking.isMarking || isFinished(isolatedEntry ?? boardProgress),
             onPress: marking.completeSelection,
         };
+        if (isolatedEntry) {
+            return { ...completion, label: getText('build.completeColor', { code: isolatedEntry.color.code }) };
+        }
+        // Marking a whole board is rarely the next step, so it is not styled as the primary action.
+        return { ...completion, label: getText('build.completeBoard'), variant: isTwoPane ? 'surface' : 'neutral' };
     }
 
     const { icon, ...action } = getAction();
     return (
         <Button
-            icon={isNarrow || isCompactHeight ? undefined : icon}
+            icon={isNarrow || isTwoPane ? undefined : icon}
             style={[styles.button, { flexBasis: MIN_WIDTH * fontScale }]}
             {...action}
         />

@@ -1,4 +1,4 @@
-import { findSelectedRows, getRowRuns } from '../../../src/core/boards/boardRows.js';
+import { findNextColumnIndex, findSelectedRows, getRowRuns } from '../../../src/core/boards/boardRows.js';
 import { createTestProject } from '../../support/createTestProject.js';
 import { parseMarkRows } from '../../support/markRows.js';
 
@@ -29,4 +29,11 @@ test('a row without the isolated color has no runs', () => {
 
 test('findSelectedRows lists the rows of the isolated color', () => {
     expect(findSelectedRows(PATTERN, 1)).toEqual({ rowIndices: [0, 2], unfinishedRowIndices: [0] });
+});
+
+test.each([
+    ['the first unmarked bead of the isolated color', 0, 8],
+    ['0 in a row without that color', 1, 0],
+])('findNextColumnIndex returns %s', (_, rowIndex, expectedColumnIndex) => {
+    expect(findNextColumnIndex(PATTERN, rowIndex, 1)).toBe(expectedColumnIndex);
 });

@@ -1,4 +1,10 @@
-import { beginMarkingStroke, markRectangle, unmarkRectangle } from '../../../src/core/boards/marking.js';
+import { getBoard } from '../../../src/core/boards/boardLayout.js';
+import {
+    beginMarkingStroke,
+    markRectangle,
+    resetBoardProgress,
+    resetProjectProgress,
+} from '../../../src/core/boards/marking.js';
 import { createProjectSession } from '../../../src/core/editing/createProjectSession.js';
 import { createTestProject } from '../../support/createTestProject.js';
 import { formatMarkRows, parseMarkRows } from '../../support/markRows.js';
@@ -90,10 +96,34 @@ describe('markRectangle', () => {
     });
 });
 
-test('unmarkRectangle leaves the marks outside the rectangle', () => {
-    const session = createSession(['xxxx', 'xx.x', 'xxxx']);
+describe('a reset', () => {
+    function createSessionAtLastRow() {
+        const session = createSession(['xxxx', 'xx.x', 'xx.x']);
+        session.updateProject({ buildPosition: { boardIndex: 0, colorCode: 'H2', rowIndex: 2 } });
+        return session;
+    }
 
-    unmarkRectangle(session, FIRST_BOARD);
+    test('of a board leaves the marks of the other boards', () => {
+        const session = createSessionAtLastRow();
 
-    expect(formatMarkRows(session.getProject())).toEqual(['...x', '...x', '...x']);
+        resetBoardProgress(session, getBoard(session.getProject(), 0));
+
+        expect(formatMarkRows(session.getProject())).toEqual(['...x', '...x', '...x']);
+    });
+
+    test('of a board returns to its first row, with all colors', () => {
+        const session = createSessionAtLastRow();
+
+        resetBoardProgress(session, getBoard(session.getProject(), 0));
+
+        expect(session.getProject().buildPosition).toEqual({ boardIndex: 0, colorCode: null, rowIndex: 0 });
+    });
+
+    test('of the project clears the position', () => {
+        const session = createSessionAtLastRow();
+
+        resetProjectProgress(session);
+
+        expect(session.getProject().buildPosition).toBeNull();
+    });
 });

@@ -41,7 +41,7 @@ test('finishing the piece again does not offer a second deduction', async () => 
 test('the celebration leads to the finished photo', async () => {
     const { getCurrentRoute } = await placeLastBead();
 
-    await pressButton('Take a photo');
+    await pressButton('Add a finished photo');
 
     expect(getCurrentRoute()).toMatchObject({ name: 'Compare', params: { imageKind: 'finished' } });
 });

@@ -9,27 +9,26 @@ import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { countBeads } from '../../core/inventory/countBeads.js';
 import { useBuildProgress } from '../../hooks/useBuildProgress.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { colors } from '../../styles/tokens.js';
+import { colors, radii, sizes, spacing } from '../../styles/tokens.js';
 import { resetToRoute } from '../../utilities/resetToRoute.js';
+import BottomSheet from '../BottomSheet.js';
 import Button from '../Button.js';
-import Dialog from '../Dialog.js';
 import Notice from '../Notice.js';
-import PatternThumbnail from '../PatternThumbnail.js';
+import PatternPreview from '../PatternPreview.js';
+import Text from '../Text.js';
 import BeadConfetti from './BeadConfetti.js';
 
-const PICTURE_SIZE = 132;
-const COMPACT_PICTURE_SIZE = 76;
-const CONFETTI_WIDTH = 236;
+// The height of the preview, as a fraction of the window's shorter side.
+const PREVIEW_FRACTION = 0.6;
 
 /** Shown when every bead is placed. It offers the finished photo, and one deduction from the inventory. */
-export default function CelebrationDialog({ onClose }) {
+export default function CelebrationSheet({ onClose }) {
     const navigation = useNavigation();
     const { getText } = useLocalization();
-    const { isCompactHeight } = useLayout();
+    const { width, height } = useLayout();
     const { addOwnedCounts } = useInventory();
     const { project, session } = useOpenProject();
     const { beadCount } = useBuildProgress();
-    const pictureSize = isCompactHeight ? COMPACT_PICTURE_SIZE : PICTURE_SIZE;
 
     function deductInventory() {
         // The live project, because a second tap can arrive before the next render.
@@ -45,42 +44,48 @@ export default function CelebrationDialog({ onClose }) {
         resetToRoute(navigation, 'Compare', { projectId: project.id, imageKind: 'finished' });
     }
 
+    const preview = (
+        <View style={[styles.preview, { height: PREVIEW_FRACTION * Math.min(width, height) }]}>
+            <BeadConfetti />
+            <PatternPreview
+                pattern={project}
+                label={project.name}
+                view="ironed"
+                hasPegs={false}
+                style={styles.pattern}
+            />
+        </View>
+    );
+
     return (
-        <Dialog
-            title={getText('build.celebration.title')}
-            message={getText('build.celebration.message', { count: beadCount })}
-            actions={[
-                { label: getText('common.close'), variant: 'neutral', onPress: onClose },
-                { label: getText('build.celebration.takePhoto'), icon: Camera, onPress: openFinishedPhoto },
-            ]}
-            onClose={onClose}
-        >
-            <View style={styles.picture}>
-                <BeadConfetti size={{ width: CONFETTI_WIDTH, height: pictureSize }} />
-                <PatternThumbnail
-                    pattern={project}
-                    label={project.name}
-                    view="ironed"
-                    hasPegs={false}
-                    style={{ width: pictureSize, height: pictureSize }}
-                />
-            </View>
+        <BottomSheet title={getText('build.celebration.title')} preview={preview} onClose={onClose}>
+            <Text align="center" style={styles.message}>
+                {getText('build.celebration.message', { count: beadCount })}
+            </Text>
+            <Button label={getText('build.celebration.addPhoto')} icon={Camera} onPress={openFinishedPhoto} />
             {project.hasDeductedInventory ? (
                 <Notice icon={CircleCheck} message={getText('build.celebration.deducted')} style={styles.notice} />
             ) : (
                 <Button
                     label={getText('build.celebration.deduct')}
                     icon={PackageMinus}
-                    variant="accent"
-                    isCompact
+                    variant="neutral"
                     onPress={deductInventory}
                 />
             )}
-        </Dialog>
+        </BottomSheet>
     );
 }
 
 const styles = StyleSheet.create({
-    picture: { alignItems: 'center' },
-    notice: { backgroundColor: colors.accentTint },
+    preview: {
+        maxHeight: 380,
+        alignItems: 'center',
+        paddingVertical: spacing.lg,
+        borderRadius: radii.card,
+        backgroundColor: colors.accentTint,
+    },
+    pattern: { flex: 1, width: '60%' },
+    message: { marginVertical: spacing.sm },
+    notice: { minHeight: sizes.buttonHeight, backgroundColor: colors.accentTint },
 });
