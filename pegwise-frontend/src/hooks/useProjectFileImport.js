@@ -5,6 +5,7 @@ import { useDialog } from '../contexts/DialogContext.js';
 import { useLocalization } from '../contexts/LocalizationContext.js';
 import { useProjects } from '../contexts/ProjectsContext.js';
 import { useServices } from '../contexts/ServicesContext.js';
+import { useSnackbar } from '../contexts/SnackbarContext.js';
 import { ProjectFileError } from '../core/project/projectFile/ProjectFileError.js';
 import { MAX_PROJECT_FILE_MEGABYTES } from '../core/project/projectFile/projectFileFormat.js';
 import { addProjectFromFile } from '../storage/addProjectFromFile.js';
@@ -19,6 +20,7 @@ export function useProjectFileImport() {
     const { runWithinProjectLimit } = useProjectLimit();
     const { getText } = useLocalization();
     const { showMessage } = useDialog();
+    const { showSnackbar } = useSnackbar();
     const [isImporting, setIsImporting] = useState(false);
     const isBusyRef = useRef(false);
 
@@ -39,6 +41,7 @@ export function useProjectFileImport() {
         if (navigation.isFocused()) {
             resetToRoute(navigation, 'Colors', { projectId });
         }
+        showSnackbar({ message: getText('projectFile.imported') });
     }
 
     async function pickAndOpenFile() {

@@ -26,6 +26,15 @@ test('the version 1 fixture becomes a stored project, whatever its extension', a
     expect(formatPatternRows(project)).toEqual(['12.', '344']);
 });
 
+test('an import is confirmed', async () => {
+    const app = await openNewSource();
+
+    await importFile(app, createProjectFileText());
+    await waitForProjectId(app);
+
+    expect(await screen.findByText('Added to your projects')).toBeOnTheScreen();
+});
+
 test('an import leaves no temporary file', async () => {
     const app = await openNewSource();
 

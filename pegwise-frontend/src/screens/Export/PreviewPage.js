@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState } from 'react';
 import { ActivityIndicator, PixelRatio, StyleSheet } from 'react-native';
 import Text from '../../components/Text.js';
 import Touchable from '../../components/Touchable.js';
@@ -12,6 +13,7 @@ const MAX_LONG_SIDE_PIXELS = 1100;
 
 export default function PreviewPage({ preview, pageIndex, size, onOpen }) {
     const { getText } = useLocalization();
+    const [isImageLoaded, setIsImageLoaded] = useState(false);
     const longSidePixels = PixelRatio.getPixelSizeForLayoutSize(Math.max(size.width, size.height));
     const {
         value: uri,
@@ -39,10 +41,15 @@ export default function PreviewPage({ preview, pageIndex, size, onOpen }) {
             style={[styles.page, size]}
             onPress={onOpen}
         >
-            {uri ? (
-                <Image source={{ uri }} contentFit="contain" cachePolicy="none" style={StyleSheet.absoluteFill} />
-            ) : (
-                <ActivityIndicator color={colors.primary} />
+            {!isImageLoaded && <ActivityIndicator color={colors.primary} />}
+            {uri && (
+                <Image
+                    source={{ uri }}
+                    contentFit="contain"
+                    cachePolicy="none"
+                    style={StyleSheet.absoluteFill}
+                    onLoad={() => setIsImageLoaded(true)}
+                />
             )}
         </Touchable>
     );
