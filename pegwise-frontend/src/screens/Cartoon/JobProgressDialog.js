@@ -6,7 +6,8 @@ import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { colors, spacing } from '../../styles/tokens.js';
 
 // The progress at the start of each stage. Only the upload reports a fraction of its own.
-const STAGE_PROGRESS = { uploading: 0, pending: 0.3, generating: 0.5, downloading: 0.8, saving: 0.9 };
+const STAGE_PROGRESS = { uploading: 0.1, pending: 0.3, generating: 0.5, downloading: 0.8, saving: 0.9 };
+const UPLOAD_SHARE = STAGE_PROGRESS.pending - STAGE_PROGRESS.uploading;
 
 export default function JobProgressDialog({ stage, fraction, onCancel }) {
     const { getText } = useLocalization();
@@ -25,7 +26,7 @@ export default function JobProgressDialog({ stage, fraction, onCancel }) {
                     {stageText}
                 </Text>
             </View>
-            <ProgressBar progress={STAGE_PROGRESS[stage] + fraction * STAGE_PROGRESS.pending} label={stageText} />
+            <ProgressBar progress={STAGE_PROGRESS[stage] + fraction * UPLOAD_SHARE} label={stageText} />
         </Dialog>
     );
 }

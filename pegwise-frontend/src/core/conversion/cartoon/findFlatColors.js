@@ -2,15 +2,26 @@ const SAMPLE_COUNT = 1500;
 const ITERATION_COUNT = 4;
 // A step of this fraction of the pixels spreads the samples evenly for any image width.
 const GOLDEN_RATIO_FRACTION = (Math.sqrt(5) - 1) / 2;
-// Above 1, a distinct hue gets a color before another shade of a frequent hue does.
+// A difference of hue counts this many times as much as one of level. In shadows, hues differ by few RGB steps.
 const CHROMA_WEIGHT = 1.2;
+const SHADOW_CHROMA_WEIGHT = 3.5;
+const MAX_SHADOW_CHANNEL_SUM = 300;
+// A nose, a muzzle or a pupil is too small to form a cluster, and without these would take the background hue.
+const FIXED_GRAYS = [
+    [16, 16, 16],
+    [46, 46, 46],
+    [80, 80, 76],
+    [108, 104, 88],
+    [138, 132, 112],
+];
 
 function getColorDistance(color, red, green, blue) {
     const greenOffset = color[1] - green;
     const redChroma = color[0] - red - greenOffset;
     const blueChroma = color[2] - blue - greenOffset;
     const levelOffset = greenOffset + (redChroma + blueChroma) / 4;
-    return levelOffset * levelOffset + CHROMA_WEIGHT * (redChroma * redChroma + (blueChroma * blueChroma) / 2);
+    const chromaWeight = red + green + blue > MAX_SHADOW_CHANNEL_SUM ? CHROMA_WEIGHT : SHADOW_CHROMA_WEIGHT;
+    return levelOffset * levelOffset + chromaWeight * (redChroma * redChroma + (blueChroma * blueChroma) / 2);
 }
 
 /** Returns the index in `colors` (each `[red, green, blue]`) of the one nearest to the given channels. */
@@ -61,12 +72,12 @@ function moveToMeans(colors, samples) {
         );
 }
 
-/** Returns at most `colorCount` colors, each `[red, green, blue]`, that represent the visible pixels (k-means). */
+/** Returns up to `colorCount` k-means colors of the visible pixels and `FIXED_GRAYS`, each `[red, green, blue]`. */
 export async function findFlatColors(channels, colorCount, scheduler) {
     const samples = sampleVisibleColors(channels);
     let colors = await chooseSeeds(samples, colorCount, scheduler.createStage(0, 0.3));
     await scheduler.createStage(0.3, 1).runSteps(ITERATION_COUNT, () => {
         colors = moveToMeans(colors, samples);
     });
-    return colors;
+    return [...colors, ...FIXED_GRAYS];
 }
