@@ -100,6 +100,38 @@ export const scenarios = [
             await enterCustomWidth(app, '600');
         },
     },
+    {
+        name: 'grid-setup-converting',
+        route: NEW_SOURCE_ROUTE,
+        isTransient: true,
+        async runSteps(app) {
+            await openGridSetup(app, 'photos/dog.png');
+            await selectOption(app, app.getText('gridSetup.presets.easyToBuild'));
+            await enterCustomWidth(app, '600');
+            await app.waitForText('gridSetup.converting');
+        },
+    },
+    {
+        name: 'grid-setup-preparing',
+        route: NEW_SOURCE_ROUTE,
+        async runSteps(app) {
+            await openAdjustImage(app, 'photos/dog.png');
+            await app.page.evaluate(() => {
+                globalThis.preview.services.imageDecoder.transformImage = () => new Promise(() => {});
+            });
+            await app.pressButton('common.next');
+            await app.waitForText('gridSetup.preparing');
+        },
+    },
+    {
+        name: 'grid-setup-cut-out',
+        route: NEW_SOURCE_ROUTE,
+        async runSteps(app) {
+            await openGridSetup(app, 'photos/portrait.png');
+            await app.page.getByRole('switch', { name: app.getText('subjectMask.title') }).click();
+            await app.waitForText('subjectMask.refine');
+        },
+    },
     { name: 'grid-setup-blank', route: { name: 'GridSetup', params: { isBlank: true } } },
     {
         name: 'grid-setup-remake',

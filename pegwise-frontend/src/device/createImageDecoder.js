@@ -1,4 +1,4 @@
-import { getAdjustmentActions, getReductionActions } from '../core/image/imageActions.js';
+import { getAdjustmentActions, getDecodeDimension, getReductionActions } from '../core/image/imageActions.js';
 import { DEFAULT_ADJUSTMENTS, getPixelCrop } from '../core/image/imageAdjustments.js';
 import { IMAGE_ERROR_CODES, ImageError } from '../core/image/ImageError.js';
 import {
@@ -62,9 +62,8 @@ export function createImageDecoder({ fileStore, manipulateImage }) {
         /** Checks a file from outside the app, and returns it as an image file within `SOURCE_IMAGE_LIMITS`. */
         async importImage(uri) {
             const header = inspectImage(await readImageBytes(uri));
-            const { maxDimension } = SOURCE_IMAGE_LIMITS;
             const format = getOutputFormat(header, header);
-            const maxDecodeDimension = getLongerSide(header) > maxDimension ? maxDimension : undefined;
+            const maxDecodeDimension = getDecodeDimension(header, SOURCE_IMAGE_LIMITS.maxDimension);
             return reduceToLimits(await renderFile(uri, { maxDecodeDimension, format }), format, SOURCE_IMAGE_LIMITS);
         },
 

@@ -2,11 +2,10 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useLocalization } from '../contexts/LocalizationContext.js';
 import { useServices } from '../contexts/ServicesContext.js';
+import { suggestProjectName } from '../core/project/suggestProjectName.js';
 import { createTemporaryUri } from '../utilities/createTemporaryUri.js';
 import { useImageErrorDialog } from './useImageErrorDialog.js';
 import { usePermissionDialog } from './usePermissionDialog.js';
-
-const FILE_EXTENSION_PATTERN = /\.\w+$/;
 
 // Route Camera returns its image file in the `capturedImage` parameter of the route that opened it.
 function useCameraRoute(onImage) {
@@ -27,7 +26,7 @@ function useCameraRoute(onImage) {
 
 /**
  * Returns the ways to bring an image into the app, and shows their errors. `onImage` receives
- * `{ uri, width, height, name }`: a temporary image file that it must delete, and its name or `null`.
+ * `{ uri, width, height, name }`: a temporary image file that it must delete, and a project name or `null`.
  */
 export function useImageAcquisition(onImage) {
     const navigation = useNavigation();
@@ -43,7 +42,7 @@ export function useImageAcquisition(onImage) {
         setIsImporting(true);
         const imageFile = await imageDecoder.importImage(uri).finally(() => fileStore.deleteFile(uri));
         if (navigation.isFocused()) {
-            await onImage({ ...imageFile, name: name?.replace(FILE_EXTENSION_PATTERN, '').trim() || null });
+            await onImage({ ...imageFile, name: name ? suggestProjectName(name) : null });
         } else {
             fileStore.deleteFile(imageFile.uri);
         }

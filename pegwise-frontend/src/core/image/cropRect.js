@@ -7,11 +7,15 @@ const MIN_CROP_LENGTH = 32;
 const HANDLE_TOUCH_RADIUS = 28;
 const MOVE_HANDLE = { x: 0, y: 0 };
 
-/** Returns the largest crop with `aspectRatio` (width / height), as near to the center of `cropRect` as fits. */
+/**
+ * Returns a crop with `aspectRatio` (width / height), as near to the center of `cropRect` as fits. It spans the same
+ * fraction of the image on its larger axis, so a close crop stays close and switching ratios never shrinks it.
+ */
 export function fitCropRect(cropRect, aspectRatio, imageSize) {
     const fractionRatio = (aspectRatio * imageSize.height) / imageSize.width;
-    const width = Math.min(1, fractionRatio);
-    const height = Math.min(1, 1 / fractionRatio);
+    const scale = Math.max(cropRect.width, cropRect.height);
+    const width = scale * Math.min(1, fractionRatio);
+    const height = scale * Math.min(1, 1 / fractionRatio);
     return {
         x: clampNumber(cropRect.x + (cropRect.width - width) / 2, 0, 1 - width),
         y: clampNumber(cropRect.y + (cropRect.height - height) / 2, 0, 1 - height),

@@ -1,5 +1,8 @@
 import { DEGREES_PER_QUARTER_TURN, getPixelCrop } from './imageAdjustments.js';
 
+// Below this factor, the aliases of a bilinear reduction are at most 4 px long, and later reductions remove them.
+const MAX_BILINEAR_FACTOR = 1.5;
+
 // An action is `{ type, value }`: a method of expo-image-manipulator's context and its argument.
 
 /** Returns the actions that rotate, flip and crop an image of `imageSize`. */
@@ -31,4 +34,20 @@ export function getReductionActions({ width, height }, maxDimension) {
         .map((multiple) => ({ width: targetWidth * multiple, height: targetHeight * multiple }))
         .filter((size) => size.width !== width || size.height !== height)
         .map((size) => ({ type: 'resize', value: size }));
+}
+
+/**
+ * Returns the longer side at which the platform should decode an image, or `null` when it fits `maxDimension`.
+ *
+ * A JPEG decoder reduces by a power of two without aliasing, and Android then resizes bilinearly by the remaining
+ * factor. Where that factor would alias, the next power of two replaces it.
+ */
+export function getDecodeDimension({ width, height, format }, maxDimension) {
+    const longerSide = Math.max(width, height);
+    if (longerSide <= maxDimension) {
+        return null;
+    }
+    const halvedSide = Math.floor(longerSide / 2 ** Math.ceil(Math.log2(longerSide / maxDimension)));
+    const bilinearFactor = (2 * halvedSide) / maxDimension;
+    return format === 'jpeg' && bilinearFactor >= MAX_BILINEAR_FACTOR ? halvedSide : maxDimension;
 }

@@ -7,6 +7,7 @@ import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { areAdjustmentsEquivalent, DEFAULT_ADJUSTMENTS } from '../../core/image/imageAdjustments.js';
 import { useDisabledBackSwipe } from '../../hooks/useDisabledBackSwipe.js';
+import { useIsCreationStep } from '../../hooks/useIsCreationStep.js';
 import AdjustControls from './AdjustControls.js';
 import CropEditor from './CropEditor.js';
 import { useImageAdjustments } from './useImageAdjustments.js';
@@ -43,7 +44,7 @@ function AdjustImageForm({ sourceImage }) {
 /** Takes `{ sourceImage, presetId }` for a new project, or `{ projectId, isCreationStep }` for a saved one. */
 export default function AdjustImageScreen({ route }) {
     const { getText } = useLocalization();
-    const { projectId, isCreationStep = !projectId } = route.params;
+    const isCreationStep = useIsCreationStep();
     const { sourceImage, error, retryTask } = useSourceImage(route.params.sourceImage);
     useDisabledBackSwipe();
 

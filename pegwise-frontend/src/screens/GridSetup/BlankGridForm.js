@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import PreviewLayout from '../../components/PreviewLayout.js';
 import SaveButton from '../../components/SaveButton.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useProjectCreation } from '../../hooks/useProjectCreation.js';
 import { resetToRoute } from '../../utilities/resetToRoute.js';
 import BoardCard from './BoardCard.js';
+import GridFormLayout from './GridFormLayout.js';
 import GridPreview from './GridPreview.js';
 import GridSizeFields from './GridSizeFields.js';
 import { PRESET_SIZES } from './gridSizes.js';
@@ -32,7 +32,7 @@ export default function BlankGridForm() {
     }
 
     return (
-        <PreviewLayout
+        <GridFormLayout
             preview={<GridPreview pattern={pattern} layout={pattern} hasBoardLines />}
             footer={
                 <SaveButton
@@ -44,6 +44,6 @@ export default function BlankGridForm() {
         >
             <GridSizeFields sizeFields={sizeFields} board={board} />
             <BoardCard fields={boardFields} />
-        </PreviewLayout>
+        </GridFormLayout>
     );
 }

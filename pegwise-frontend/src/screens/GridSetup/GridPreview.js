@@ -6,8 +6,9 @@ import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { getBoardCount } from '../../core/boards/boardLayout.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { radii, spacing } from '../../styles/tokens.js';
+import { usePreviewPlacement } from './usePreviewPlacement.js';
 
-const PORTRAIT_HEIGHT_FRACTION = 0.27;
+const INLINE_HEIGHT_FRACTION = 0.27;
 const MILLIMETERS_PER_CENTIMETER = 10;
 
 /**
@@ -16,7 +17,8 @@ const MILLIMETERS_PER_CENTIMETER = 10;
  */
 export default function GridPreview({ pattern, layout, beadCountText, hasBoardLines, children }) {
     const { getText } = useLocalization();
-    const { isTwoPane, width, height, sidePaneWidth } = useLayout();
+    const { width, height, sidePaneWidth } = useLayout();
+    const placement = usePreviewPlacement();
     const { widthCells, heightCells, pegPitchMm } = layout;
     const maxPaneHeight = (width - sidePaneWidth) * Math.max(1, heightCells / widthCells);
     const getCentimeters = (cellCount) => Math.round(cellCount * pegPitchMm) / MILLIMETERS_PER_CENTIMETER;
@@ -28,8 +30,10 @@ export default function GridPreview({ pattern, layout, beadCountText, hasBoardLi
     ].filter(Boolean);
 
     return (
-        <Card style={[styles.card, isTwoPane && { flex: 1, maxHeight: maxPaneHeight }]}>
-            <View style={isTwoPane ? styles.fill : { height: Math.round(height * PORTRAIT_HEIGHT_FRACTION) }}>
+        <Card style={[styles.card, styles[placement], placement === 'pane' && { maxHeight: maxPaneHeight }]}>
+            <View
+                style={placement === 'inline' ? { height: Math.round(height * INLINE_HEIGHT_FRACTION) } : styles.fill}
+            >
                 <PatternPreview
                     pattern={pattern}
                     label={getText('gridSetup.preview')}
@@ -50,6 +54,8 @@ export default function GridPreview({ pattern, layout, beadCountText, hasBoardLi
 
 const styles = StyleSheet.create({
     card: { gap: spacing.sm },
+    pane: { flex: 1 },
+    pinned: { flex: 1, borderRadius: 0 },
     fill: { flex: 1 },
     badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
 });

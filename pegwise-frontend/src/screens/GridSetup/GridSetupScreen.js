@@ -3,13 +3,15 @@ import LoadingState from '../../components/LoadingState.js';
 import Screen from '../../components/Screen.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { useIsCreationStep } from '../../hooks/useIsCreationStep.js';
 import BlankGridForm from './BlankGridForm.js';
 import ImageGridForm from './ImageGridForm.js';
 import { useGridSource } from './useGridSource.js';
 
 function ImageGridScreen({ navigation, route }) {
     const { getText } = useLocalization();
-    const { projectId, isCreationStep = !projectId } = route.params;
+    const { projectId } = route.params;
+    const isCreationStep = useIsCreationStep();
     const { value: source, error, retryTask } = useGridSource(route.params);
 
     // After Back from Cartoon, Adjust Image is no longer in the stack. `popTo` then puts it in place of this route.
@@ -23,9 +25,7 @@ function ImageGridScreen({ navigation, route }) {
             subtitle={isCreationStep && getText('gridSetup.step')}
             onBack={isReopenedStep ? openAdjustImage : undefined}
         >
-            {source && (
-                <ImageGridForm source={source} saveLabel={getText(isCreationStep ? 'common.next' : 'common.apply')} />
-            )}
+            {source && <ImageGridForm source={source} />}
             {!source && !error && <LoadingState message={getText('gridSetup.preparing')} />}
             {error && (
                 <ErrorState

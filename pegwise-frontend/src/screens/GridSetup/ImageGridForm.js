@@ -1,16 +1,17 @@
 import { useMemo } from 'react';
 import ListCard from '../../components/ListCard.js';
 import Notice from '../../components/Notice.js';
-import PreviewLayout from '../../components/PreviewLayout.js';
 import SaveButton from '../../components/SaveButton.js';
 import SwitchRow from '../../components/SwitchRow.js';
-import TaskProgress from '../../components/TaskProgress.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { countBeads } from '../../core/inventory/countBeads.js';
+import { useIsCreationStep } from '../../hooks/useIsCreationStep.js';
 import BoardCard from './BoardCard.js';
-import GridPreview from './GridPreview.js';
-import { isLargeGrid, PRESET_SIZES } from './gridSizes.js';
+import ConversionPreview from './ConversionPreview.js';
+import GridFormLayout from './GridFormLayout.js';
+import { isLargeGrid } from './gridSizes.js';
+import KitCard from './KitCard.js';
 import StyleAndSizeFields from './StyleAndSizeFields.js';
 import SubjectMaskRow from './SubjectMask/SubjectMaskRow.js';
 import { useBoardDraft } from './useBoardDraft.js';
@@ -19,8 +20,9 @@ import { usePatternSaving } from './usePatternSaving.js';
 import { usePreviewPatterns } from './usePreviewPatterns.js';
 
 /** `source` is the value of `useGridSource`. */
-export default function ImageGridForm({ source, saveLabel }) {
+export default function ImageGridForm({ source }) {
     const { getText } = useLocalization();
+    const isCreationStep = useIsCreationStep();
     const project = useOpenProject()?.project;
     const conversion = useConversionDraft(source);
     const { board, boardFields } = useBoardDraft();
@@ -34,27 +36,12 @@ export default function ImageGridForm({ source, saveLabel }) {
     // A small grid converts so quickly that saving can wait for it, and the button need not flicker.
     const isConversionReady = pattern !== null || (preview.isPending && !isLargeGrid(draft));
     const canSave = isConversionReady && !conversion.isInvalid && !boardFields.isInvalid;
-    const canCancel = isLargeGrid(draft) && !isPixelForPixel;
-    const cancelConversion = () => conversion.sizeFields.selectPresetSize(PRESET_SIZES.large);
+    const saveLabel = getText(isCreationStep ? 'common.next' : 'common.apply');
 
     return (
-        <PreviewLayout
+        <GridFormLayout
             preview={
-                <GridPreview
-                    pattern={preview.visiblePattern}
-                    layout={{ ...draft, ...board }}
-                    beadCountText={
-                        pattern ? getText('common.beadCount', { count: beadCount }) : getText('gridSetup.countingBeads')
-                    }
-                >
-                    {preview.isPending && (
-                        <TaskProgress
-                            message={getText('gridSetup.converting')}
-                            progress={preview.progress}
-                            onCancel={canCancel ? cancelConversion : undefined}
-                        />
-                    )}
-                </GridPreview>
+                <ConversionPreview conversion={conversion} preview={preview} board={board} beadCount={beadCount} />
             }
             footer={<SaveButton label={saveLabel} isDisabled={!canSave} onSave={savePattern} />}
         >
@@ -94,7 +81,8 @@ export default function ImageGridForm({ source, saveLabel }) {
                     onChange={conversion.setMask}
                 />
             </ListCard>
+            {isCreationStep && <KitCard brandId={draft.brandId} kitId={draft.kitId} onChange={conversion.selectKit} />}
             <BoardCard fields={boardFields} />
-        </PreviewLayout>
+        </GridFormLayout>
     );
 }

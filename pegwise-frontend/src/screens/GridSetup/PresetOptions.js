@@ -5,53 +5,63 @@ import PatternThumbnail from '../../components/PatternThumbnail.js';
 import Text from '../../components/Text.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { colors, radii, spacing } from '../../styles/tokens.js';
+import { isLargeGrid } from './gridSizes.js';
 import { STYLE_PRESET_IDS } from './usePreviewPatterns.js';
+
+const THUMBNAIL_HEIGHT = 68;
+
+function PresetOption({ title, subtitle, pattern, thumbnailWidth, ...cardProps }) {
+    return (
+        <OptionCard label={title} accessibilityHint={subtitle} style={styles.option} {...cardProps}>
+            <PatternThumbnail
+                pattern={pattern}
+                view="flat"
+                hasPegs={false}
+                style={[styles.thumbnail, { width: thumbnailWidth }]}
+            />
+            <View style={styles.texts}>
+                <Text variant="caption" isBold align="center">
+                    {title}
+                </Text>
+                <Text variant="caption" color="textSecondary" align="center">
+                    {subtitle}
+                </Text>
+            </View>
+        </OptionCard>
+    );
+}
 
 /**
  * The style presets with their thumbnails. `presetPatterns` is `null` until they are converted, and their color counts
- * are estimates when `isCoarse`. The selected preset shows the pattern's own `colorCount`, once it is known.
+ * are estimates for a large grid. The selected preset shows the pattern's own `colorCount`, once it is known.
  */
-export default function PresetOptions({ presetId, presetPatterns, colorCount, isCoarse, onSelect }) {
+export default function PresetOptions({ draft, presetPatterns, colorCount, onSelect }) {
     const { getText } = useLocalization();
+    const selectedPresetId = draft.conversionOptions.presetId;
 
-    function getColorCountText(optionId) {
-        if (optionId === presetId && colorCount !== null) {
+    function getColorCountText(presetId) {
+        if (presetId === selectedPresetId && colorCount !== null) {
             return getText('common.colorCount', { count: colorCount });
         }
         if (!presetPatterns) {
             return '…';
         }
-        const count = presetPatterns[optionId].palette.length;
-        return getText(isCoarse ? 'gridSetup.estimatedColorCount' : 'common.colorCount', { count });
+        const count = presetPatterns[presetId].palette.length;
+        return getText(isLargeGrid(draft) ? 'gridSetup.estimatedColorCount' : 'common.colorCount', { count });
     }
 
     return (
         <OptionGrid label={getText('gridSetup.style')} columnCount={STYLE_PRESET_IDS.length}>
-            {STYLE_PRESET_IDS.map((optionId) => (
-                <OptionCard
-                    key={optionId}
-                    label={getText(`gridSetup.presets.${optionId}`)}
-                    accessibilityHint={getColorCountText(optionId)}
-                    isSelected={optionId === presetId}
-                    onPress={() => onSelect(optionId)}
-                    style={styles.option}
-                >
-                    <PatternThumbnail
-                        pattern={presetPatterns?.[optionId]}
-                        view="flat"
-                        hasPegs={false}
-                        contentFit="cover"
-                        style={styles.thumbnail}
-                    />
-                    <View style={styles.texts}>
-                        <Text variant="caption" isBold align="center">
-                            {getText(`gridSetup.presets.${optionId}`)}
-                        </Text>
-                        <Text variant="caption" color="textSecondary" align="center">
-                            {getColorCountText(optionId)}
-                        </Text>
-                    </View>
-                </OptionCard>
+            {STYLE_PRESET_IDS.map((presetId) => (
+                <PresetOption
+                    key={presetId}
+                    title={getText(`gridSetup.presets.${presetId}`)}
+                    subtitle={getColorCountText(presetId)}
+                    pattern={presetPatterns?.[presetId]}
+                    thumbnailWidth={Math.ceil((THUMBNAIL_HEIGHT * draft.widthCells) / draft.heightCells)}
+                    isSelected={presetId === selectedPresetId}
+                    onPress={() => onSelect(presetId)}
+                />
             ))}
         </OptionGrid>
     );
@@ -60,5 +70,10 @@ export default function PresetOptions({ presetId, presetPatterns, colorCount, is
 const styles = StyleSheet.create({
     option: { flexGrow: 1, justifyContent: 'flex-start', gap: spacing.xs, paddingVertical: spacing.xs },
     texts: { marginHorizontal: -spacing.xs },
-    thumbnail: { width: '100%', aspectRatio: 1.5, borderRadius: radii.input, backgroundColor: colors.background },
+    thumbnail: {
+        height: THUMBNAIL_HEIGHT,
+        maxWidth: '100%',
+        borderRadius: radii.input,
+        backgroundColor: colors.background,
+    },
 });

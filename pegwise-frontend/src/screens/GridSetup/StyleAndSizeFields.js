@@ -4,7 +4,6 @@ import SegmentedControl from '../../components/SegmentedControl.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { PRESET_IDS } from '../../core/conversion/presets.js';
 import GridSizeFields from './GridSizeFields.js';
-import { isLargeGrid } from './gridSizes.js';
 import PresetOptions from './PresetOptions.js';
 
 const FIT_MODES = ['proportion', 'fit'];
@@ -26,10 +25,9 @@ export default function StyleAndSizeFields({ conversion, board, isFlatArtwork, p
                 />
             )}
             <PresetOptions
-                presetId={presetId}
+                draft={draft}
                 presetPatterns={presetPatterns}
                 colorCount={colorCount}
-                isCoarse={isLargeGrid(draft)}
                 onSelect={selectPreset}
             />
             <GridSizeFields sizeFields={sizeFields} board={board} />

@@ -3,7 +3,9 @@ import { useMemo, useState } from 'react';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { useSettings } from '../../contexts/SettingsContext.js';
 import { ALL_COLORS_KIT_ID } from '../../core/catalog/kits.js';
+import { getGridSize } from '../../core/conversion/getGridSize.js';
 import { applyPreset, PRESET_IDS } from '../../core/conversion/presets.js';
+import { getPaletteFields } from '../../core/project/getPaletteFields.js';
 import { getPresetGridSize, PRESET_SIZES } from './gridSizes.js';
 import { useGridSize } from './useGridSize.js';
 
@@ -26,6 +28,13 @@ function getInitialOptions({ pixelGrid, newCropUri }, project, stylePresetId) {
     return hasStyle ? options : applyPreset(options, stylePresetId);
 }
 
+function getInitialGrid({ image, newCropUri }, project) {
+    if (!project) {
+        return { ...getPresetGridSize(PRESET_SIZES.medium, DEFAULT_FIT_MODE, image), fitMode: DEFAULT_FIT_MODE };
+    }
+    return newCropUri ? { ...getGridSize(project, image), fitMode: project.fitMode } : project;
+}
+
 /** Holds the choices that decide the pattern of `source` (see `useGridSource`). `draft` has them as project fields. */
 export function useConversionDraft(source) {
     const { image, pixelGrid } = source;
@@ -34,19 +43,18 @@ export function useConversionDraft(source) {
     const project = useOpenProject()?.project;
     const [stylePresetId, setStylePresetId] = useState(params.presetId ?? settings.presetId);
     const [conversionOptions, setConversionOptions] = useState(() => getInitialOptions(source, project, stylePresetId));
-    const defaultGrid = {
-        ...getPresetGridSize(PRESET_SIZES.medium, DEFAULT_FIT_MODE, image),
-        fitMode: DEFAULT_FIT_MODE,
-    };
-    const sizeFields = useGridSize(project ?? defaultGrid, image);
+    const [kit, setKit] = useState({
+        brandId: (project ?? settings).brandId,
+        kitId: project?.kitId ?? ALL_COLORS_KIT_ID,
+    });
+    const sizeFields = useGridSize(getInitialGrid(source, project), image);
 
     const isPixelForPixel = pixelGrid !== null && conversionOptions.presetId === PRESET_IDS.pixelForPixel;
     const { widthCells, heightCells } = isPixelForPixel ? pixelGrid : sizeFields.gridSize;
     const fitMode = isPixelForPixel ? DEFAULT_FIT_MODE : sizeFields.fitMode;
-    const { brandId, kitId } = project ?? { brandId: settings.brandId, kitId: ALL_COLORS_KIT_ID };
     const draft = useMemo(
-        () => ({ widthCells, heightCells, fitMode, brandId, kitId, conversionOptions }),
-        [widthCells, heightCells, fitMode, brandId, kitId, conversionOptions],
+        () => ({ widthCells, heightCells, fitMode, ...kit, conversionOptions }),
+        [widthCells, heightCells, fitMode, kit, conversionOptions],
     );
 
     const setPreset = (presetId) =>
@@ -60,6 +68,11 @@ export function useConversionDraft(source) {
         isUnchanged: !source.newCropUri && Object.entries(draft).every(([name, value]) => value === project[name]),
         setPixelForPixel: (isEnabled) => setPreset(isEnabled ? PRESET_IDS.pixelForPixel : stylePresetId),
         setMask: (mask) => setConversionOptions((options) => replaceMask(options, mask)),
+
+        selectKit(nextKit) {
+            setKit(nextKit);
+            setConversionOptions(getPaletteFields(draft, nextKit).conversionOptions);
+        },
 
         selectPreset(presetId) {
             setPreset(presetId);

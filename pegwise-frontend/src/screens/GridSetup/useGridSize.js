@@ -26,7 +26,14 @@ export function useGridSize(initialGrid, image) {
 
     const isCustom = presetSize === null;
     const getPresetGrid = (size) => getPresetGridSize(size, fitMode, image);
-    const gridSize = isCustom ? getGridSize({ widthCells, heightCells, fitMode }, image) : getPresetGrid(presetSize);
+    const gridSize = isCustom ? getCustomGrid() : getPresetGrid(presetSize);
+
+    // A stored height is kept: a cartoon is a resized copy of the crop, so its proportions can round to another one.
+    function getCustomGrid() {
+        const grid = { widthCells, heightCells, fitMode };
+        const isInitialGrid = Object.entries(grid).every(([name, value]) => value === initialGrid[name]);
+        return isInitialGrid ? grid : getGridSize(grid, image);
+    }
 
     function selectPresetSize(size) {
         setPresetSize(size);

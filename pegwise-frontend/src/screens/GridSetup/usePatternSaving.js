@@ -3,6 +3,7 @@ import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { useProjects } from '../../contexts/ProjectsContext.js';
 import { updateBoardSettings } from '../../core/boards/buildPosition.js';
 import { generateProjectPattern } from '../../core/conversion/generateProjectPattern.js';
+import { useIsCreationStep } from '../../hooks/useIsCreationStep.js';
 import { useLossConfirmation } from '../../hooks/useLossConfirmation.js';
 import { useProjectCreation } from '../../hooks/useProjectCreation.js';
 import { resetToRoute } from '../../utilities/resetToRoute.js';
@@ -13,7 +14,8 @@ import { resetToRoute } from '../../utilities/resetToRoute.js';
  */
 export function usePatternSaving({ source, conversion, board, pattern }) {
     const navigation = useNavigation();
-    const { sourceImage, adjustments, projectId, isCreationStep = !projectId } = useRoute().params;
+    const { sourceImage, adjustments, projectId } = useRoute().params;
+    const isCreationStep = useIsCreationStep();
     const { storeProjectImage } = useProjects();
     const { project, session } = useOpenProject() ?? {};
     const saveNewProject = useProjectCreation();

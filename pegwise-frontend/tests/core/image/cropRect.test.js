@@ -11,8 +11,10 @@ test('fitCropRect centers the largest crop of the ratio', () => {
     expect(fitCropRect(WHOLE_IMAGE, 1, IMAGE_SIZE)).toEqual(CENTER_SQUARE);
 });
 
-test('fitCropRect stays at the part of the image that was cropped', () => {
-    expect(fitCropRect({ x: 0.9, y: 0, width: 0.1, height: 0.1 }, 1, IMAGE_SIZE)).toEqual({ ...CENTER_SQUARE, x: 0.5 });
+test('fitCropRect keeps a close crop on its subject', () => {
+    const closeCrop = { x: 0.5, y: 0.25, width: 0.25, height: 0.25 };
+
+    expect(fitCropRect(closeCrop, 1, IMAGE_SIZE)).toEqual({ x: 0.5625, y: 0.25, width: 0.125, height: 0.25 });
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { getAdjustmentActions, getReductionActions } from '../../../src/core/image/imageActions.js';
+import { getAdjustmentActions, getDecodeDimension, getReductionActions } from '../../../src/core/image/imageActions.js';
 import { DEFAULT_ADJUSTMENTS } from '../../../src/core/image/imageAdjustments.js';
 
 function getReductionSizes(width, height, maxDimension) {
@@ -27,4 +27,14 @@ test('getAdjustmentActions crops at least one pixel inside the image', () => {
     expect(getAdjustmentActions({ width: 1, height: 1 }, adjustments)).toEqual([
         { type: 'crop', value: { originX: 0, originY: 0, width: 1, height: 1 } },
     ]);
+});
+
+test.each([
+    ['jpeg', 4032, null],
+    ['jpeg', 5712, 4096],
+    ['jpeg', 8000, 4000],
+    ['jpeg', 16320, 4080],
+    ['png', 8000, 4096],
+])('getDecodeDimension of a %s of %i px is %s', (format, width, expectedDimension) => {
+    expect(getDecodeDimension({ width, height: 3000, format }, 4096)).toBe(expectedDimension);
 });

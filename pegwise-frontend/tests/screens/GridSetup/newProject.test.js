@@ -197,6 +197,26 @@ describe('style', () => {
     });
 });
 
+describe('beads', () => {
+    test('the pattern is made in the chosen brand', async () => {
+        const app = await openGridSetup();
+
+        await selectPickerOption('Brand', 'Hama Midi');
+        const { brandId, palette } = await saveGridSetup(app);
+
+        expect([brandId, palette[0].brandId]).toEqual(['hama-midi', 'hama-midi']);
+    });
+
+    test('another brand starts with all its colors', async () => {
+        const app = await openGridSetup();
+        await selectPickerOption('Kit', 'Multi Mix, 24 colors');
+
+        await selectPickerOption('Brand', 'MARD');
+
+        expect((await saveGridSetup(app)).kitId).toBe('all');
+    });
+});
+
 describe('saving', () => {
     test('Next opens the Cartoon step', async () => {
         const app = await openGridSetup();

@@ -71,6 +71,13 @@ test('changing only the board keeps edits and progress', async () => {
     expect([project.pegPitchMm, formatPatternRows(project), project.progress[4]]).toEqual([2.8, ROWS, 1]);
 });
 
+test('a cartoon whose proportions round to another height leaves the pattern as it is', async () => {
+    const app = await openSavedProject('GridSetup', { images: { cartoonUri: encodeTestPhoto({ height: 280 }) } });
+    await waitForPreview();
+
+    expect(formatPatternRows(await saveGridSetup(app, 'Apply'))).toEqual(ROWS);
+});
+
 test('a sample can be cropped and remade', async () => {
     const app = await renderApp();
     await pressButton('Strawberry');
