@@ -29,7 +29,11 @@ export function getCoarseBinIndex(packedRgb) {
     return ((packedRgb >> 12) & 0xf00) | ((packedRgb >> 8) & 0xf0) | ((packedRgb >> 4) & 0xf);
 }
 
-/** Returns the Rec. 601 luma, from 0 to 255. */
+/** Returns the Rec. 601 luma of three channels, or of their differences. */
+export function getChannelLuma(red, green, blue) {
+    return 0.299 * red + 0.587 * green + 0.114 * blue;
+}
+
 export function getLuma(packedRgb) {
-    return 0.299 * (packedRgb >> 16) + 0.587 * ((packedRgb >> 8) & 0xff) + 0.114 * (packedRgb & 0xff);
+    return getChannelLuma(packedRgb >> 16, (packedRgb >> 8) & 0xff, packedRgb & 0xff);
 }

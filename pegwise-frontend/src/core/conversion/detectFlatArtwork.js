@@ -1,10 +1,10 @@
 import { createScheduler } from '../scheduling/createScheduler.js';
 import { assertValidImage } from './assertValidInput.js';
 import { hasFlatAreas } from './detection/hasFlatAreas.js';
-import { readPixelGrid } from './sampling/readPixelGrid.js';
+import { samplePixelRows } from './sampling/readPixelGrid.js';
 
 /** Returns whether `image` is a cartoon, logo or sprite, which `samplingMode: 'dominant'` converts best. */
 export async function detectFlatArtwork(image, options) {
     assertValidImage(image);
-    return hasFlatAreas(await readPixelGrid(image, createScheduler(options)));
+    return hasFlatAreas(await samplePixelRows(image, createScheduler(options)));
 }

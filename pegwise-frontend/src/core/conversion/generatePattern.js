@@ -1,11 +1,27 @@
 import { createScheduler } from '../scheduling/createScheduler.js';
 import { assertValidImage, assertValidOptions } from './assertValidInput.js';
+import { createStageCache } from './createStageCache.js';
 import { filterColors } from './filters/filterColors.js';
 import { getGridSize } from './getGridSize.js';
 import { centerPattern, getFittedSize } from './letterbox.js';
 import { chooseBeads } from './quantization/chooseBeads.js';
 import { removeUnusedColors } from './removeUnusedColors.js';
 import { sampleColors } from './sampling/sampleColors.js';
+
+// The progress at which each stage ends.
+const AVERAGE_PROGRESS = { sampling: 0.35, filtering: 0.45 };
+const DOMINANT_PROGRESS = { sampling: 0.85, filtering: 0.9 };
+
+/** Returns a copy of `options` with defaults, which the caller cannot change while the conversion runs. */
+function resolveOptions(options) {
+    return {
+        ...options,
+        candidateColors: [...options.candidateColors],
+        lockedCodes: [...(options.lockedCodes ?? [])],
+        toneAdjustments: { ...options.toneAdjustments },
+        stageCache: options.stageCache ?? createStageCache(),
+    };
+}
 
 /**
  * Converts `image` (`{ width, height, data }`, unpremultiplied sRGB RGBA bytes) to
@@ -19,19 +35,20 @@ import { sampleColors } from './sampling/sampleColors.js';
  * - filters: `toneAdjustments`, `shouldPreserveHue`
  * - beads: `colorLimit`, `lockedCodes`, `ditherStrength`, `shouldMergeIsolatedCells`
  * - scheduling: `signal`, `onProgress`
- *
- * Stages are cached by the identity of `image`, `subjectMask` and each color, so callers must not mutate those.
+ * - `stageCache`: from `createStageCache`, to repeat only the stages whose options changed since an earlier call
  */
-export async function generatePattern(image, options) {
+export async function generatePattern(image, requestedOptions) {
     assertValidImage(image);
-    assertValidOptions(options);
+    assertValidOptions(requestedOptions);
+    const options = resolveOptions(requestedOptions);
     const scheduler = createScheduler(options);
     const gridSize = getGridSize(options, image);
     const sampledSize = options.fitMode === 'fit' ? getFittedSize(gridSize, image) : gridSize;
+    const { sampling, filtering } = options.samplingMode === 'dominant' ? DOMINANT_PROGRESS : AVERAGE_PROGRESS;
 
-    const sampledGrid = await sampleColors(image, sampledSize, options, scheduler.createStage(0, 0.3));
-    const filteredGrid = await filterColors(sampledGrid, options, scheduler.createStage(0.3, 0.4));
-    const pattern = await chooseBeads(filteredGrid, options, scheduler.createStage(0.4, 1));
+    const sampledGrid = await sampleColors(image, sampledSize, options, scheduler.createStage(0, sampling));
+    const filteredGrid = await filterColors(sampledGrid, options, scheduler.createStage(sampling, filtering));
+    const pattern = await chooseBeads(filteredGrid, options, scheduler.createStage(filtering, 1));
     options.onProgress?.(1);
     return centerPattern(removeUnusedColors(pattern), gridSize);
 }

@@ -3,25 +3,28 @@ import { EMPTY_CELL } from '../project/cellValue.js';
 /** Returns whether a cell has a bead whose color none of its four neighbors has. */
 export function isIsolatedCell({ widthCells, cells }, cellIndex) {
     const cellValue = cells[cellIndex];
-    const x = cellIndex % widthCells;
     return (
         cellValue !== EMPTY_CELL &&
-        (x === 0 || cells[cellIndex - 1] !== cellValue) &&
-        (x === widthCells - 1 || cells[cellIndex + 1] !== cellValue) &&
         cells[cellIndex - widthCells] !== cellValue &&
-        cells[cellIndex + widthCells] !== cellValue
+        cells[cellIndex + widthCells] !== cellValue &&
+        (cells[cellIndex - 1] !== cellValue || cellIndex % widthCells === 0) &&
+        (cells[cellIndex + 1] !== cellValue || cellIndex % widthCells === widthCells - 1)
     );
 }
 
-export async function countIsolatedCells(pattern, scheduler) {
+/** Returns the indices of the isolated cells, as one array for each row. */
+export async function findIsolatedCells(pattern, scheduler) {
     const { widthCells, heightCells } = pattern;
-    let isolatedCount = 0;
+    const indicesByRow = [];
     await scheduler.runSteps(heightCells, (y) => {
-        for (let x = 0; x < widthCells; x++) {
-            if (isIsolatedCell(pattern, y * widthCells + x)) {
-                isolatedCount++;
+        const cellIndices = [];
+        const endIndex = (y + 1) * widthCells;
+        for (let cellIndex = y * widthCells; cellIndex < endIndex; cellIndex++) {
+            if (isIsolatedCell(pattern, cellIndex)) {
+                cellIndices.push(cellIndex);
             }
         }
+        indicesByRow.push(cellIndices);
     });
-    return isolatedCount;
+    return indicesByRow;
 }

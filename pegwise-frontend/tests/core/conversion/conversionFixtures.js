@@ -81,9 +81,13 @@ export function renderPhoto() {
         <rect width="200" height="200" filter="url(#noise)" opacity="0.6"/>`);
 }
 
-export function enlargeImage(image, factor) {
+export function enlargeImage(image, factor, kernel = 'nearest') {
     const [width, height] = [image.width, image.height].map((size) => Math.round(size * factor));
-    return readImage(createPipeline(image).resize(width, height, { kernel: 'nearest', fit: 'fill' }));
+    return readImage(createPipeline(image).resize(width, height, { kernel, fit: 'fill' }));
+}
+
+export function cropImage(image, region) {
+    return readImage(createPipeline(image).extract(region));
 }
 
 export async function addJpegArtifacts(image) {

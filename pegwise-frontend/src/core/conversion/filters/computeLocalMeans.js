@@ -36,8 +36,8 @@ export async function computeLocalMeans(colorGrid, getValue, radius, scheduler) 
         const top = Math.max(y - radius, 0) * stride;
         const bottom = Math.min(y + radius + 1, heightCells) * stride;
         for (let x = 0; x < widthCells; x++) {
-            const left = Math.max(x - radius, 0);
-            const right = Math.min(x + radius + 1, widthCells);
+            const left = x > radius ? x - radius : 0;
+            const right = x + radius < widthCells ? x + radius + 1 : widthCells;
             const sum = sums[bottom + right] - sums[bottom + left] - sums[top + right] + sums[top + left];
             const count = counts[bottom + right] - counts[bottom + left] - counts[top + right] + counts[top + left];
             means[y * widthCells + x] = count === 0 ? 0 : sum / count;

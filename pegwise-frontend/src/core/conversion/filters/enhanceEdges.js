@@ -1,7 +1,7 @@
 import { packRgb } from '../../color/packedRgb.js';
 import { createRamp } from '../../math/createRamp.js';
 import { getNeighborIndices } from '../getNeighborIndices.js';
-import { getRgbDistance, mapColorGrid, NO_COLOR } from '../sampling/colorGrid.js';
+import { getRgbDistance, mapColorGrid, MAX_RGB_DISTANCE } from '../sampling/colorGrid.js';
 
 // An RGB distance between neighbors is texture under this value, and an edge over it.
 const EDGE_DISTANCE = 65;
@@ -19,8 +19,12 @@ function getNeighborWeight(distance) {
         : -SHARPENING_FRACTION * getEdgeWeight(distance) * getWeakEdgeWeight(distance);
 }
 
+const NEIGHBOR_WEIGHTS = Array.from({ length: MAX_RGB_DISTANCE + 1 }, (_, distance) => getNeighborWeight(distance));
+
 /** Smooths texture, which would become scattered beads, and raises the contrast of edges. */
 export function enhanceEdges(colorGrid, scheduler) {
+    const { colors } = colorGrid;
+
     function getEnhancedColor(color, cellIndex) {
         const neighborIndices = getNeighborIndices(colorGrid, cellIndex);
         let ownWeight = 1;
@@ -28,8 +32,9 @@ export function enhanceEdges(colorGrid, scheduler) {
         let green = 0;
         let blue = 0;
         for (let index = 0; index < neighborIndices.length; index++) {
-            const neighborColor = colorGrid.colors[neighborIndices[index]];
-            const weight = neighborColor === NO_COLOR ? 0 : getNeighborWeight(getRgbDistance(color, neighborColor));
+            // An empty neighbor is at the maximum distance, whose weight is 0.
+            const neighborColor = colors[neighborIndices[index]];
+            const weight = NEIGHBOR_WEIGHTS[getRgbDistance(color, neighborColor)];
             ownWeight -= weight;
             red += weight * (neighborColor >> 16);
             green += weight * ((neighborColor >> 8) & 0xff);

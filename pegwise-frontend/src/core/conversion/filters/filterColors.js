@@ -1,16 +1,13 @@
-import { createStageCache } from '../createStageCache.js';
 import { TONE_NAMES } from '../optionRanges.js';
 import { runStages } from '../runStages.js';
 import { adjustTone } from './adjustTone.js';
 import { resolveAmbiguousHues } from './resolveAmbiguousHues.js';
 
-const getCachedGrid = createStageCache();
-
 /** Applies the tone and hue options of `generatePattern` to a color grid. */
-export function filterColors(colorGrid, { toneAdjustments, shouldPreserveHue }, scheduler) {
-    const toneValues = TONE_NAMES.map((name) => toneAdjustments?.[name] ?? 0);
+export function filterColors(colorGrid, { toneAdjustments, shouldPreserveHue, stageCache }, scheduler) {
+    const toneValues = TONE_NAMES.map((name) => toneAdjustments[name] ?? 0);
     const hasToneAdjustment = toneValues.some((value) => value !== 0);
-    return getCachedGrid(colorGrid, [...toneValues, shouldPreserveHue], () =>
+    return stageCache.getResult(colorGrid, ['filteredGrid', ...toneValues, shouldPreserveHue], () =>
         runStages(colorGrid, scheduler, [
             hasToneAdjustment && ((grid, stage) => adjustTone(grid, toneAdjustments, stage)),
             shouldPreserveHue && resolveAmbiguousHues,

@@ -7,10 +7,14 @@ const getWarmHueWeight = createRamp(100, 92);
 const getVisibleHueWeight = createRamp(4, 10);
 const getGreenShiftWeight = createRamp(7, 14);
 // A dark bead looks green from a hue of about 88°, and a light one from about 98°.
-const getGreenHueWeight = createRamp(84, 92);
+const MIN_GREEN_HUE = 84;
+const MIN_GREEN_HUE_TANGENT = Math.tan((MIN_GREEN_HUE * Math.PI) / 180);
+const getGreenHueWeight = createRamp(MIN_GREEN_HUE, 92);
 const getLightBeadWeight = createRamp(55, 80);
 const LIGHT_BEAD_HUE_OFFSET = 10;
 const MAX_GREEN_HUE = 240;
+// Beside warm colors, even a gray looks green when its Lab a is negative.
+const getGreenTintWeight = createRamp(-1, -3);
 
 // Shading counts only within the lightness range that every brand covers, so that black stays black.
 const getShadeLevel = createRamp(22, 92);
@@ -22,6 +26,11 @@ const CHROMA_GAIN_WEIGHT = 0.55;
 const FREE_CHROMA_GAIN_PER_LIGHTNESS = 0.1;
 
 function getGreenPenalty(lab, beadLab) {
+    const cannotBeWarm = lab[2] <= 0;
+    const cannotBeGreen = beadLab[1] * MIN_GREEN_HUE_TANGENT > Math.abs(beadLab[2]);
+    if (cannotBeWarm || cannotBeGreen) {
+        return 0;
+    }
     const hue = getHue(lab);
     const beadHue = getHue(beadLab);
     if (beadHue <= hue || beadHue > MAX_GREEN_HUE) {
@@ -29,7 +38,8 @@ function getGreenPenalty(lab, beadLab) {
     }
     const warmWeight = getWarmHueWeight(hue) * getVisibleHueWeight(getChroma(lab));
     const perceivedBeadHue = beadHue - LIGHT_BEAD_HUE_OFFSET * getLightBeadWeight(beadLab[0]);
-    const greenWeight = getGreenHueWeight(perceivedBeadHue) * getVisibleHueWeight(getChroma(beadLab));
+    const visibility = Math.max(getVisibleHueWeight(getChroma(beadLab)), getGreenTintWeight(beadLab[1]));
+    const greenWeight = getGreenHueWeight(perceivedBeadHue) * visibility;
     return GREEN_PENALTY * warmWeight * greenWeight * getGreenShiftWeight(beadHue - hue);
 }
 

@@ -1,14 +1,13 @@
+import { EMPTY_CELL } from '../../project/cellValue.js';
 import { NO_COLOR } from '../sampling/colorGrid.js';
 
-/** Returns the cell value of the nearest bead for each cell of a color grid. */
-export async function matchColors({ widthCells, heightCells, colors }, matcher, scheduler) {
-    const cells = new Uint16Array(colors.length);
+/** Gives the nearest bead to each cell that is empty in `cells` but has a color in the grid. Returns `cells`. */
+export async function matchColors({ widthCells, heightCells, colors }, { matcher, cells }, scheduler) {
     await scheduler.runSteps(heightCells, (y) => {
         const endIndex = (y + 1) * widthCells;
         for (let cellIndex = y * widthCells; cellIndex < endIndex; cellIndex++) {
-            const color = colors[cellIndex];
-            if (color !== NO_COLOR) {
-                cells[cellIndex] = matcher.findNearestIndexByRgb(color) + 1;
+            if (cells[cellIndex] === EMPTY_CELL && colors[cellIndex] !== NO_COLOR) {
+                cells[cellIndex] = matcher.findNearestIndexByRgb(colors[cellIndex]) + 1;
             }
         }
     });

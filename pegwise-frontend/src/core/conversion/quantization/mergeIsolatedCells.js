@@ -1,6 +1,6 @@
 import { EMPTY_CELL } from '../../project/cellValue.js';
 import { getNeighborIndices } from '../getNeighborIndices.js';
-import { isIsolatedCell } from '../isolatedCells.js';
+import { findIsolatedCells, isIsolatedCell } from '../isolatedCells.js';
 
 // Each pass allows this fraction of maxAddedDifference. A cheap merge often makes a costlier one beside it unnecessary.
 const PASS_FRACTIONS = [0.2, 0.5, 1];
@@ -18,7 +18,7 @@ export async function mergeIsolatedCells(pattern, options, scheduler) {
 
     function mergeCell(cellIndex, allowedDifference) {
         const color = palette[cells[cellIndex] - 1];
-        if (lockedCodes.includes(color.code)) {
+        if (lockedCodes.includes(color.code) || !isIsolatedCell(mergedPattern, cellIndex)) {
             return;
         }
         const lab = getCellLab(cellIndex);
@@ -34,14 +34,11 @@ export async function mergeIsolatedCells(pattern, options, scheduler) {
         }
     }
 
-    await scheduler.runSteps(PASS_FRACTIONS.length * heightCells, (stepIndex) => {
+    // A merge never isolates another cell, so the later passes need no new search.
+    const indicesByRow = await findIsolatedCells(pattern, scheduler.createStage(0, 0.3));
+    await scheduler.createStage(0.3, 1).runSteps(PASS_FRACTIONS.length * heightCells, (stepIndex) => {
         const allowedDifference = maxAddedDifference * PASS_FRACTIONS[Math.floor(stepIndex / heightCells)];
-        const rowOffset = (stepIndex % heightCells) * widthCells;
-        for (let cellIndex = rowOffset; cellIndex < rowOffset + widthCells; cellIndex++) {
-            if (isIsolatedCell(mergedPattern, cellIndex)) {
-                mergeCell(cellIndex, allowedDifference);
-            }
-        }
+        indicesByRow[stepIndex % heightCells].forEach((cellIndex) => mergeCell(cellIndex, allowedDifference));
     });
     return mergedPattern;
 }

@@ -25,7 +25,7 @@ export async function mapColorGrid({ widthCells, heightCells, colors }, getColor
     return { widthCells, heightCells, colors: mappedColors };
 }
 
-const MAX_RGB_DISTANCE = 3 * 255;
+export const MAX_RGB_DISTANCE = 3 * 255;
 
 /** Returns the sum of the channel differences of two grid values. `NO_COLOR` is as far as possible from any color. */
 export function getRgbDistance(firstColor, secondColor) {

@@ -1,6 +1,6 @@
 import { createScheduler } from '../../scheduling/createScheduler.js';
 import { generateProjectPattern } from '../generateProjectPattern.js';
-import { countIsolatedCells } from '../isolatedCells.js';
+import { findIsolatedCells } from '../isolatedCells.js';
 import { simplifyPattern } from '../simplifyPattern.js';
 
 const UNLIMITED_OPTIONS = { colorLimit: undefined, shouldMergeIsolatedCells: false };
@@ -11,7 +11,7 @@ const UNLIMITED_OPTIONS = { colorLimit: undefined, shouldMergeIsolatedCells: fal
  */
 export async function previewSimplification({ project, image, options }, { signal, onProgress }) {
     function computePattern(conversionOptions, startProgress) {
-        const taskOptions = { signal, onProgress: (fraction) => onProgress(startProgress + fraction / 2) };
+        const taskOptions = { signal, onProgress: (fraction) => onProgress?.(startProgress + fraction / 2) };
         return image
             ? generateProjectPattern(image, { ...project, conversionOptions }, taskOptions)
             : simplifyPattern(project, { ...conversionOptions, ...taskOptions });
@@ -19,6 +19,6 @@ export async function previewSimplification({ project, image, options }, { signa
 
     const unlimitedPattern = await computePattern({ ...options, ...UNLIMITED_OPTIONS }, 0);
     const pattern = await computePattern(options, 0.5);
-    const isolatedCount = await countIsolatedCells(pattern, createScheduler({ signal }));
+    const isolatedCount = (await findIsolatedCells(pattern, createScheduler({ signal }))).flat().length;
     return { options, pattern, isolatedCount, availableColors: unlimitedPattern.palette };
 }

@@ -3,15 +3,9 @@ import { NO_COLOR } from '../colorGrid.js';
 import { getYuvDistance } from './getYuvDistance.js';
 
 const MAX_FLAT_COLOR_COUNT = 512;
-// Noisy colors are counted in bins of 5 bits per channel.
-const NOISY_BIN_MASK = 0xf8f8f8;
 const EXACT_BIN_MASK = 0xffffff;
-// A color is noise around a more frequent one within a radius that grows with the ratio of their counts.
-const MIN_NOISE_RADIUS = 8;
-const MAX_NOISE_RADIUS = 28;
-const NOISE_RADIUS_EXPONENT = 0.45;
 
-/** Returns a color sum for each bin that occurs, the most frequent first. */
+/** Returns a color sum for each bin that occurs. */
 async function countColors({ widthCells, heightCells, colors }, binMask, scheduler) {
     const bins = new Map();
     function addRun(color, runLength) {
@@ -37,19 +31,16 @@ async function countColors({ widthCells, heightCells, colors }, binMask, schedul
             }
         }
     });
-    return [...bins.values()].sort((first, second) => second.weight - first.weight);
+    return [...bins.values()];
 }
 
 /** Returns the nearest cluster of which a color that occurs `count` times is noise, or `null`. */
-function findNoiseSource(clusters, color, count) {
+function findNoiseSource(clusters, color, count, noiseModel) {
     let nearestCluster = null;
-    let minDistance = MAX_NOISE_RADIUS;
+    let minDistance = Infinity;
     clusters.forEach((cluster) => {
         const distance = getYuvDistance(cluster.peakColor, color);
-        if (
-            distance < minDistance &&
-            distance < MIN_NOISE_RADIUS * (cluster.peakCount / count) ** NOISE_RADIUS_EXPONENT
-        ) {
+        if (distance < minDistance && distance < noiseModel.getRadius(count, cluster.peakCount)) {
             minDistance = distance;
             nearestCluster = cluster;
         }
@@ -57,12 +48,12 @@ function findNoiseSource(clusters, color, count) {
     return nearestCluster;
 }
 
-async function mergeNoisyBins(bins, scheduler) {
+async function mergeNoisyBins(bins, noiseModel, scheduler) {
     const clusters = [];
     await scheduler.runSteps(bins.length, (binIndex) => {
         const bin = bins[binIndex];
         const color = getMeanColor(bin);
-        const cluster = findNoiseSource(clusters, color, bin.weight);
+        const cluster = findNoiseSource(clusters, color, bin.weight, noiseModel);
         if (cluster) {
             addColor(cluster.colorSum, color, bin.weight);
         } else {
@@ -72,10 +63,17 @@ async function mergeNoisyBins(bins, scheduler) {
     return clusters.map(({ colorSum }) => colorSum);
 }
 
-/** Returns the colors that occur at least `minCount` times. With `isNoisy`, each stands for a cluster of near colors. */
-export async function findFlatColors(colorGrid, { isNoisy, minCount }, scheduler) {
-    const bins = await countColors(colorGrid, isNoisy ? NOISY_BIN_MASK : EXACT_BIN_MASK, scheduler.createStage(0, 0.8));
-    const frequentBins = bins.filter(({ weight }) => weight >= minCount);
-    const colorSums = isNoisy ? await mergeNoisyBins(frequentBins, scheduler.createStage(0.8, 1)) : frequentBins;
+/**
+ * Returns the colors that occur at least `minCount` times. With a `noiseModel`, each stands for a cluster: colors that
+ * are equal under its `binMask` form a bin, and a bin joins a larger one within its `getRadius(count, peakCount)`.
+ */
+export async function findFlatColors(colorGrid, { noiseModel, minCount = 1 }, scheduler) {
+    const bins = await countColors(colorGrid, noiseModel?.binMask ?? EXACT_BIN_MASK, scheduler.createStage(0, 0.8));
+    const frequentBins = bins
+        .filter(({ weight }) => weight >= minCount)
+        .sort((first, second) => second.weight - first.weight);
+    const colorSums = noiseModel
+        ? await mergeNoisyBins(frequentBins, noiseModel, scheduler.createStage(0.8, 1))
+        : frequentBins;
     return colorSums.slice(0, MAX_FLAT_COLOR_COUNT).map(getMeanColor);
 }

@@ -12,58 +12,66 @@ function contrastsWithOutline(color, outlineColor) {
 }
 
 function haveSimilarLuma(firstColor, secondColor) {
-    return (
-        firstColor === secondColor ||
-        !(contrastsWithOutline(firstColor, secondColor) || contrastsWithOutline(secondColor, firstColor))
-    );
+    return !contrastsWithOutline(firstColor, secondColor) && !contrastsWithOutline(secondColor, firstColor);
+}
+
+/** Returns a row or column of a grid as a line: its `length` colors are at `offset + position * stride`. */
+function getLine({ widthCells, heightCells, colors }, isRow, lineIndex) {
+    return isRow
+        ? { colors, offset: lineIndex * widthCells, stride: 1, length: widthCells }
+        : { colors, offset: lineIndex, stride: widthCells, length: heightCells };
 }
 
 /** Returns `{ start, end, color }` for each run of a dark color that has lighter or no color on both sides. */
-function findOutlineRuns(pixelColors) {
+function findOutlineRuns({ colors, offset, stride, length }) {
     const runs = [];
     let start = 0;
-    for (let end = 1; end <= pixelColors.length; end++) {
-        const color = pixelColors[start];
-        if (end < pixelColors.length && haveSimilarLuma(pixelColors[end], color)) {
+    let color = colors[offset];
+    for (let end = 1; end <= length; end++) {
+        const nextColor = end < length ? colors[offset + end * stride] : NO_COLOR;
+        if (nextColor === color || haveSimilarLuma(nextColor, color)) {
             continue;
         }
+        const previousColor = start > 0 ? colors[offset + (start - 1) * stride] : NO_COLOR;
         const isDark = color !== NO_COLOR && getLuma(color) <= MAX_OUTLINE_LUMA;
-        const sideColors = [pixelColors[start - 1] ?? NO_COLOR, pixelColors[end] ?? NO_COLOR];
-        if (isDark && sideColors.every((sideColor) => contrastsWithOutline(sideColor, color))) {
+        if (isDark && contrastsWithOutline(previousColor, color) && contrastsWithOutline(nextColor, color)) {
             runs.push({ start, end, color });
         }
         start = end;
+        color = nextColor;
     }
     return runs;
 }
 
-/** Returns the indices of one row or column of a grid. */
-function getLineIndices({ widthCells, heightCells }, isRow, lineIndex) {
-    const indices = [];
-    for (let position = 0; position < (isRow ? widthCells : heightCells); position++) {
-        indices.push(isRow ? lineIndex * widthCells + position : position * widthCells + lineIndex);
-    }
-    return indices;
-}
-
-function restoreLine(colorGrid, pixelGrid, isRow, lineIndex) {
-    const lineScale = isRow
-        ? pixelGrid.heightCells / colorGrid.heightCells
-        : pixelGrid.widthCells / colorGrid.widthCells;
-    const pixelIndices = getLineIndices(pixelGrid, isRow, Math.floor((lineIndex + 0.5) * lineScale));
-    const cellIndices = getLineIndices(colorGrid, isRow, lineIndex);
-    const getCellPosition = (pixel) => (pixel * cellIndices.length) / pixelIndices.length;
-
-    for (const run of findOutlineRuns(pixelIndices.map((index) => pixelGrid.colors[index]))) {
-        const start = getCellPosition(run.start);
-        const end = getCellPosition(run.end);
-        const isMissing = cellIndices
-            .slice(Math.floor(start), Math.ceil(end))
-            .every((cellIndex) => contrastsWithOutline(colorGrid.colors[cellIndex], run.color));
-        if (isMissing && end - start >= MIN_OUTLINE_WIDTH && end - start < MAX_OUTLINE_WIDTH) {
-            colorGrid.colors[cellIndices[Math.floor((start + end) / 2)]] = run.color;
+function isOutlineMissing({ colors, offset, stride }, { start, end, color }) {
+    for (let position = Math.floor(start); position < end; position++) {
+        if (!contrastsWithOutline(colors[offset + position * stride], color)) {
+            return false;
         }
     }
+    return true;
+}
+
+function restoreLine(cellLine, pixelLine) {
+    const getCellPosition = (pixel) => (pixel * cellLine.length) / pixelLine.length;
+    for (const { color, ...run } of findOutlineRuns(pixelLine)) {
+        const start = getCellPosition(run.start);
+        const end = getCellPosition(run.end);
+        const isThin = end - start >= MIN_OUTLINE_WIDTH && end - start < MAX_OUTLINE_WIDTH;
+        if (isThin && isOutlineMissing(cellLine, { start, end, color })) {
+            cellLine.colors[cellLine.offset + Math.floor((start + end) / 2) * cellLine.stride] = color;
+        }
+    }
+}
+
+function restoreLines(colorGrid, pixelGrid, { isRow }, scheduler) {
+    const [lineCount, pixelLineCount] = [colorGrid, pixelGrid].map((grid) =>
+        isRow ? grid.heightCells : grid.widthCells,
+    );
+    return scheduler.runSteps(lineCount, (lineIndex) => {
+        const centerLineIndex = Math.floor(((lineIndex + 0.5) * pixelLineCount) / lineCount);
+        restoreLine(getLine(colorGrid, isRow, lineIndex), getLine(pixelGrid, isRow, centerLineIndex));
+    });
 }
 
 /**
@@ -72,10 +80,6 @@ function restoreLine(colorGrid, pixelGrid, isRow, lineIndex) {
  * call this dropout control. It keeps a line connected and one cell wide.
  */
 export async function restoreOutlines(colorGrid, pixelGrid, scheduler) {
-    await scheduler
-        .createStage(0, 0.5)
-        .runSteps(colorGrid.heightCells, (y) => restoreLine(colorGrid, pixelGrid, true, y));
-    await scheduler
-        .createStage(0.5, 1)
-        .runSteps(colorGrid.widthCells, (x) => restoreLine(colorGrid, pixelGrid, false, x));
+    await restoreLines(colorGrid, pixelGrid, { isRow: true }, scheduler.createStage(0, 0.5));
+    await restoreLines(colorGrid, pixelGrid, { isRow: false }, scheduler.createStage(0.5, 1));
 }

@@ -1,9 +1,27 @@
+import { findPixelBlocks, getBlockGridSize } from '../../pixelArt/findPixelBlocks.js';
+import { sampleBlockColors } from '../../pixelArt/sampleBlockColors.js';
 import { computeColorGrid, NO_COLOR } from '../colorGrid.js';
 import { getCellSpans } from '../getCellSpans.js';
 import { readPixelGrid } from '../readPixelGrid.js';
 import { flattenImage } from './flattenImage.js';
 import { restoreOutlines } from './restoreOutlines.js';
 import { snapToFlatColors } from './snapToFlatColors.js';
+
+/** Returns the color of a cell whose pixels are all equal, as most are, and otherwise `null`. */
+function getUniformColor({ widthCells, colors }, columnSpan, rowSpan) {
+    const columnCount = columnSpan.overlaps.length;
+    const firstIndex = rowSpan.firstPixel * widthCells + columnSpan.firstPixel;
+    const endIndex = firstIndex + rowSpan.overlaps.length * widthCells;
+    const color = colors[firstIndex];
+    for (let rowOffset = firstIndex; rowOffset < endIndex; rowOffset += widthCells) {
+        for (let column = 0; column < columnCount; column++) {
+            if (colors[rowOffset + column] !== color) {
+                return null;
+            }
+        }
+    }
+    return color;
+}
 
 function getDominantColor({ widthCells, heightCells, colors }, columnSpan, rowSpan) {
     const columnOverlaps = columnSpan.overlaps;
@@ -34,17 +52,33 @@ function getDominantColor({ widthCells, heightCells, colors }, columnSpan, rowSp
         : cellColors[1 + areas.indexOf(Math.max(...areas))];
 }
 
-/** Returns a color grid in which each cell has the color that covers most of it, and thin outlines stay connected. */
-export async function sampleDominantColors(image, gridSize, scheduler) {
-    if (image.width === gridSize.widthCells && image.height === gridSize.heightCells) {
-        return readPixelGrid(image, scheduler);
-    }
-    const { flatGrid, isNoisy } = await flattenImage(image, gridSize, scheduler.createStage(0, 0.7));
-    const columnSpans = getCellSpans(flatGrid.widthCells, gridSize.widthCells);
-    const rowSpans = getCellSpans(flatGrid.heightCells, gridSize.heightCells);
-    const getCellColor = (x, y) => getDominantColor(flatGrid, columnSpans[x], rowSpans[y]);
-    const colorGrid = await computeColorGrid(gridSize, getCellColor, scheduler.createStage(0.7, 0.85));
+async function sampleArtworkColors(image, options, scheduler) {
+    const { flatGrid, noiseModel } = await flattenImage(image, options, scheduler.createStage(0, 0.7));
+    const columnSpans = getCellSpans(flatGrid.widthCells, options.widthCells);
+    const rowSpans = getCellSpans(flatGrid.heightCells, options.heightCells);
+    const getCellColor = (x, y) =>
+        getUniformColor(flatGrid, columnSpans[x], rowSpans[y]) ??
+        getDominantColor(flatGrid, columnSpans[x], rowSpans[y]);
+    const colorGrid = await computeColorGrid(options, getCellColor, scheduler.createStage(0.7, 0.85));
     await restoreOutlines(colorGrid, flatGrid, scheduler.createStage(0.85, 0.95));
     // JPEG ringing covers many pixels but dominates few cells, so a second pass removes more of it.
-    return isNoisy ? snapToFlatColors(colorGrid, { isNoisy, minCount: 1 }, scheduler.createStage(0.95, 1)) : colorGrid;
+    return noiseModel ? snapToFlatColors(colorGrid, { noiseModel }, scheduler.createStage(0.95, 1)) : colorGrid;
+}
+
+/**
+ * Returns a color grid in which each cell has the color that covers most of it, and thin outlines stay connected.
+ * A grid with one cell for each pixel of a sprite, enlarged or not, gets a copy of that sprite.
+ */
+export async function sampleDominantColors(image, options, scheduler) {
+    const { widthCells, heightCells, stageCache } = options;
+    if (image.width === widthCells && image.height === heightCells) {
+        return readPixelGrid(image, scheduler);
+    }
+    const blocks = await stageCache.getResult(image, ['pixelBlocks'], () =>
+        findPixelBlocks(image, scheduler.createStage(0, 0.1)),
+    );
+    const spriteSize = blocks && getBlockGridSize(blocks);
+    return spriteSize?.widthCells === widthCells && spriteSize.heightCells === heightCells
+        ? sampleBlockColors(image, blocks, scheduler.createStage(0.1, 1))
+        : sampleArtworkColors(image, options, scheduler.createStage(0.1, 1));
 }
