@@ -34,6 +34,16 @@ test('moving the color limit previews the result without changing the project', 
     expect(listCellCodes(await loadProject())).toEqual(INITIAL_CODES);
 });
 
+test('Apply stores a large pattern at its full size after the coarse preview', async () => {
+    const { loadProject } = await renderPhotoProject({ rows: Array(125).fill(ROW.repeat(25)) });
+    await pressButton('Simplify');
+
+    await pressButton('Exclude H7');
+    await pressButton('Apply');
+
+    expect(listCellCodes(await loadProject()).filter((code) => code === 'H16')).toHaveLength(6250);
+});
+
 test('Apply is disabled until an option changes', async () => {
     await openSimplifySheet();
 

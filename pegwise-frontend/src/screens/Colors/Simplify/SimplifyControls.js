@@ -15,10 +15,10 @@ const TAB_NAMES = ['colors', 'details', 'tone'];
 export default function SimplifyControls({ simplification }) {
     const { getText } = useLocalization();
     const [tabName, setTabName] = useState('colors');
-    const { options, setOptions, canRegenerate, canExcludeColor, savedColorCount } = simplification;
-    const { availableColors, colorChoices = [] } = simplification.previewTask.value ?? {};
+    const { options, setOptions, previewTask, colorChoices, canRegenerate, canExcludeColor, savedColorCount } =
+        simplification;
     // Until the first preview, the slider ends just above the saved count, so that a saved limit does not read "All".
-    const availableCount = availableColors?.length ?? savedColorCount + 1;
+    const availableCount = previewTask.value?.availableColors.length ?? savedColorCount + 1;
     const updateOptions = (fields) => setOptions((previousOptions) => ({ ...previousOptions, ...fields }));
 
     const header = (

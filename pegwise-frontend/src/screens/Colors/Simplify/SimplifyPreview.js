@@ -30,7 +30,7 @@ export default function SimplifyPreview({ project, savedColorCount, previewTask,
                 <ArrowRight size={sizes.smallIcon} color={colors.textSecondary} />
             </View>
             <PatternPreview
-                pattern={previewTask.value?.pattern ?? project}
+                pattern={previewTask.visiblePattern}
                 label={getText('simplify.after')}
                 style={styles.previewPattern}
             />

@@ -1,10 +1,8 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { getProjectCandidateColors } from '../../../core/conversion/getProjectCandidateColors.js';
 import { countBeadsByCode, listColorChoices } from '../../../core/conversion/simplification/colorChoices.js';
-import { previewSimplification } from '../../../core/conversion/simplification/previewSimplification.js';
 import { canRegeneratePattern } from '../../../core/project/projectStatus.js';
-import { useAsyncTask } from '../../../hooks/useAsyncTask.js';
-import { usePatternSource } from '../../../hooks/usePatternSource.js';
+import { useSimplificationPreview } from './useSimplificationPreview.js';
 
 const NO_OPTIONS = {};
 
@@ -13,21 +11,17 @@ const NO_OPTIONS = {};
  * its image. Any other is simplified from its cells, which keeps the user's edits.
  */
 export function useSimplification(project) {
-    const { loadPatternSource } = usePatternSource();
     const canRegenerate = useMemo(() => canRegeneratePattern(project), [project]);
     const savedCounts = useMemo(() => countBeadsByCode(project), [project]);
     const initialOptions = canRegenerate ? project.conversionOptions : NO_OPTIONS;
     const [options, setOptions] = useState(initialOptions);
 
-    const computePreview = useCallback(
-        async (taskOptions) => {
-            const image = canRegenerate ? await loadPatternSource(project) : null;
-            const preview = await previewSimplification({ project, image, options }, taskOptions);
-            return { ...preview, colorChoices: listColorChoices(preview, project.brandId, savedCounts) };
-        },
-        [canRegenerate, loadPatternSource, project, options, savedCounts],
+    const previewTask = useSimplificationPreview({ project, options, canRegenerate });
+    const preview = previewTask.value;
+    const colorChoices = useMemo(
+        () => (preview ? listColorChoices(preview, project.brandId, savedCounts) : []),
+        [preview, project.brandId, savedCounts],
     );
-    const previewTask = useAsyncTask(computePreview);
 
     const allowedColorCount = canRegenerate
         ? getProjectCandidateColors({ ...project, conversionOptions: options }).length
@@ -37,6 +31,7 @@ export function useSimplification(project) {
         options,
         setOptions,
         previewTask,
+        colorChoices,
         canRegenerate,
         canExcludeColor: allowedColorCount > 1,
         canApply: options !== initialOptions && !previewTask.isPending && !previewTask.error,
