@@ -2,10 +2,11 @@ import { readFileSync } from 'node:fs';
 import { getBrandColors } from '../../../pegwise-frontend/src/core/catalog/getBrandColors.js';
 import { convertPatternColors } from '../../../pegwise-frontend/src/core/conversion/convertPatternColors.js';
 import { parseDesignPattern } from '../../../pegwise-frontend/src/core/gallery/parseDesignPattern.js';
-import { photographChart } from '../../../pegwise-frontend/tests/support/charts/distortChart.js';
+import { coverChart, photographChart } from '../../../pegwise-frontend/tests/support/charts/distortChart.js';
 import { encodeChart, generateChart } from '../../../pegwise-frontend/tests/support/charts/generateChart.js';
 
 const PATTERNS_URL = new URL('../../../pegwise-frontend/assets/gallery/patterns.json', import.meta.url);
+const STAIN_BOUNDS = { left: 480, top: 540, width: 260, height: 14 };
 const route = { name: 'ChartImport' };
 
 async function createPrintoutPhoto() {
@@ -36,6 +37,11 @@ async function openPrintout(app) {
     await app.waitForText('chartImport.align.status.found.title');
 }
 
+async function openStainedPrintout(app) {
+    await pickChart(app, await coverChart(await createPrintoutPhoto(), STAIN_BOUNDS, '#7A6A55'));
+    await app.waitForText('chartImport.align.status.found.title');
+}
+
 async function openBlankPage(app) {
     await pickChart(app, await generateChart({ figureRadius: 0, lineStyle: 'none' }));
     await app.waitForText('chartImport.align.status.notFound.title');
@@ -43,7 +49,7 @@ async function openBlankPage(app) {
 
 async function openReview({ pressButton, waitForText }) {
     await pressButton('common.next');
-    await waitForText('chartImport.review.verify');
+    await waitForText('chartImport.review.create');
 }
 
 async function reviewPrintout(app) {
@@ -96,6 +102,14 @@ export const scenarios = [
         pickPlainChart,
         ({ waitForText }) => waitForText('chartImport.errorTitle'),
     ),
+    {
+        ...createScenario(
+            'detecting',
+            async (app) => pickChart(app, await createPrintoutPhoto()),
+            ({ waitForText }) => waitForText('chartImport.align.status.detecting.title'),
+        ),
+        isTransient: true,
+    },
     createScenario('align', openPrintout),
     { ...createScenario('magnifier', openPrintout, dragCorner), isTransient: true },
     createScenario('invalid-count', openPrintout, ({ page, getText }) =>
@@ -106,7 +120,7 @@ export const scenarios = [
         await app.waitForText('chartImport.align.status.notFound.title');
     }),
     createScenario('review', reviewPrintout),
-    createScenario('doubtful-cells', openPrintout, dragCorner, ({ page }) => page.mouse.up(), openReview),
+    createScenario('doubtful-cells', openStainedPrintout, openReview),
     createScenario('original', reviewPrintout, ({ page, getText }) =>
         page.getByRole('radio', { name: getText('chartImport.review.views.chart') }).click(),
     ),
@@ -116,7 +130,5 @@ export const scenarios = [
             .first()
             .click(),
     ),
-    createScenario('no-beads', openBlankPage, openReview, ({ page, getText }) =>
-        page.getByText(getText('chartImport.review.adjustGrid')).scrollIntoViewIfNeeded(),
-    ),
+    createScenario('no-beads', openBlankPage, openReview),
 ];

@@ -11,12 +11,16 @@ import { findHighestScoring, getMean } from './statistics.js';
 const MIN_COLOR_COUNT = 3;
 const MAX_COLOR_COUNT = 12;
 
-// A chart drawn in a brand's colors is within this mean RGB distance of them, even after compression.
-const MAX_MEAN_DISTANCE = 6;
+// A chart drawn in a brand's colors is within this mean RGB distance of them, even after compression. Each distance
+// is capped, so that a few misread colors do not hide the match.
+const MAX_MEAN_DISTANCE = 8;
+const DISTANCE_CAP = 14;
 
 function getMeanDistance(chartColors, brandId) {
     const brandColors = getBrandColors(brandId).map(({ hex }) => packRgb(...convertHexToRgb(hex)));
-    return getMean(chartColors.map((color) => Math.min(...brandColors.map((other) => getRgbDistance(color, other)))));
+    return getMean(
+        chartColors.map((color) => Math.min(DISTANCE_CAP, ...brandColors.map((other) => getRgbDistance(color, other)))),
+    );
 }
 
 /** Returns the id of the brand whose colors `chartColors` are. `defaultBrandId` wins a tie, and when none matches. */

@@ -1,12 +1,6 @@
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+import { getSum } from '../math/getSum.js';
 
-export function getSum(values) {
-    let sum = 0;
-    for (let index = 0; index < values.length; index++) {
-        sum += values[index];
-    }
-    return sum;
-}
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 export function getMean(values) {
     return getSum(values) / values.length;

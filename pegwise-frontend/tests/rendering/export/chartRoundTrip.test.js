@@ -13,9 +13,9 @@ import { renderChartPng } from '../../support/renderChartPng.js';
 const KIT = { brandId: 'mard', kitId: 'all' };
 const candidateColors = getCandidateColors(KIT);
 
-async function createPhotoPattern() {
+async function createPhotoPattern(widthCells, heightCells) {
     const [{ image }] = await loadPhotos(undefined, 120);
-    return generatePattern(image, { widthCells: 26, heightCells: 22, fitMode: 'fit', candidateColors });
+    return generatePattern(image, { widthCells, heightCells, fitMode: 'fit', candidateColors });
 }
 
 async function importChart(image) {
@@ -24,7 +24,8 @@ async function importChart(image) {
 
 describe.each([
     ['a design with white beads', () => convertPatternColors(getGalleryDesign('panda').pattern, candidateColors)],
-    ['a photo with many similar colors', createPhotoPattern],
+    ['a photo with many similar colors', () => createPhotoPattern(26, 22)],
+    ['a pattern whose rulers have single digits', () => createPhotoPattern(6, 5)],
 ])('the exported PNG chart of %s', (_, createPattern) => {
     let chart;
     beforeAll(async () => {

@@ -1,7 +1,8 @@
 import { getLuma } from '../../color/packedRgb.js';
 import { NO_COLOR } from '../../conversion/sampling/colorGrid.js';
 import { getYuvDistance } from '../../conversion/sampling/dominant/getYuvDistance.js';
-import { getMedian, getSum, listIndices } from '../statistics.js';
+import { getSum } from '../../math/getSum.js';
+import { getMedian, listIndices } from '../statistics.js';
 
 // Light varies slowly, so it is estimated at the centers of up to 8 × 8 blocks, from a sample of the cells of each.
 const MAX_BLOCKS_PER_AXIS = 8;

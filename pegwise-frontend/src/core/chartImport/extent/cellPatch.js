@@ -15,7 +15,11 @@ const MAX_OVERSAMPLING = 3;
 
 // A patch whose luma has a smaller standard deviation shows nothing but noise.
 const MIN_FIGURE_DEVIATION = 5;
+
+// Two patches with this correlation show the same figure.
 const MIN_FIGURE_CORRELATION = 0.5;
+
+// In a striped patch, the means of the rows or of the columns explain this share of the variance.
 const MIN_STRIPE_VARIANCE_RATIO = 0.9;
 
 /** Subtracts the plane that fits `values` best, so that light from one side does not hide a faint bead. */

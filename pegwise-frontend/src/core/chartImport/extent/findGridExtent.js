@@ -49,6 +49,6 @@ export async function findGridExtent(image, lattice, scheduler) {
     const rectangle = isMarked
         ? trimWideColumns(edgeTests, marked)
         : addBlankMargins(image, { lattice, getCellKind }, unmarked);
-    const extent = await trimRulers(image, lattice, rectangle, scheduler.createStage(0.9, 1));
+    const extent = await trimRulers(image, { lattice, getCellKind }, rectangle, scheduler.createStage(0.9, 1));
     return hasValidSize(extent) ? extent : null;
 }

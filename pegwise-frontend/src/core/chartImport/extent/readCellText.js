@@ -1,5 +1,6 @@
 import { clampNumber } from '../../math/clampNumber.js';
-import { getMatchingFraction, getMedian, getSum, listIndices } from '../statistics.js';
+import { getSum } from '../../math/getSum.js';
+import { getMatchingFraction, getMedian, listIndices } from '../statistics.js';
 
 // The text is summarized as the ink in each of 4 × 4 blocks, inside a margin that excludes the grid lines.
 const BLOCKS_PER_SIDE = 4;

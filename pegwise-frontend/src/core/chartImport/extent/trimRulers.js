@@ -1,92 +1,46 @@
 import { createLumaSampler } from '../pixelSamplers.js';
-import { getMedian, getQuantile, getSum, listIndices } from '../statistics.js';
-import { readCellText } from './readCellText.js';
+import { getMatchingFraction, getMedian, listIndices } from '../statistics.js';
+import { CELL_KINDS } from './createCellClassifier.js';
+import { hasNumbers } from './hasNumbers.js';
 
-// A row of beads of one color repeats one code. A ruler also has one color, but its texts count.
+// The fractions of enclosed cells in a row without grid lines, and in one with them.
+const MAX_UNLINED_FRACTION = 0.1;
+const MIN_LINED_FRACTION = 0.6;
 
-// Numbers are not legible in cells of fewer pixels.
-const MIN_RULER_PITCH = 8;
+// Grid lines would show on this luma, which is sampled near the corner of a cell, clear of any text.
+const MIN_PAGE_LUMA = 200;
+const CORNER_OFFSET = 0.2;
 
-// This many cells are read from each end of a line. Nearly all must have text on the same background luma.
-const END_CELL_COUNT = 20;
-const MIN_NUMBERED_FRACTION = 0.75;
-const MAX_BACKGROUND_DIFFERENCE = 20;
-
-// The numbers 1 to 9 are narrower than the following ones by this factor, apart from a few outliers.
-const SINGLE_DIGIT_COUNT = 9;
-const MIN_WIDTH_RATIO = 1.35;
-const OUTLIER_FRACTION = 0.15;
-
-// Between adjacent numbers, the units change this many times as much as the tens, and by this share of their ink.
-const MIN_UNITS_CHANGE_RATIO = 1.8;
-const MIN_UNITS_CHANGE = 0.15;
-
-// Single digits are narrower than they are high, and change this share of their ink in both halves.
-const MAX_DIGIT_ASPECT_RATIO = 0.75;
-const MIN_DIGIT_CHANGE = 0.24;
-
-// A lower mark is a peg, which changes with its subpixel position.
-const MIN_DIGIT_HEIGHT = 0.1;
-
-function listAdjacentPairs(items) {
-    return items.slice(1).map((item, index) => [items[index], item]);
-}
-
-function startsWithSingleDigits(texts) {
-    const widths = texts.map(({ width }) => width);
-    const singleDigitWidth = getQuantile(widths.slice(0, SINGLE_DIGIT_COUNT), 1 - OUTLIER_FRACTION);
-    return getQuantile(widths.slice(SINGLE_DIGIT_COUNT), OUTLIER_FRACTION) > MIN_WIDTH_RATIO * singleDigitWidth;
-}
-
-/** Returns 0 for equal texts and 1 for texts that share no ink. */
-function getInkChange([inksA, inksB]) {
-    const difference = getSum(inksA.map((ink, index) => Math.abs(ink - inksB[index])));
-    return difference / Math.max(1, getSum(inksA) + getSum(inksB));
-}
-
-function hasChangingDigits(texts) {
-    const tensChange = getMedian(listAdjacentPairs(texts.map(({ leftInks }) => leftInks)).map(getInkChange));
-    const unitsChange = getMedian(listAdjacentPairs(texts.map(({ rightInks }) => rightInks)).map(getInkChange));
-    const hasConstantTens = unitsChange > Math.max(MIN_UNITS_CHANGE, MIN_UNITS_CHANGE_RATIO * tensChange);
-    const isNarrow = getMedian(texts.map(({ width, height }) => width / height)) < MAX_DIGIT_ASPECT_RATIO;
-    const hasSingleDigits = isNarrow && (tensChange + unitsChange) / 2 > MIN_DIGIT_CHANGE;
-    return getMedian(texts.map(({ height }) => height)) > MIN_DIGIT_HEIGHT && (hasConstantTens || hasSingleDigits);
-}
-
-function startsWithNumbers(view, cells) {
-    const contents = cells.slice(0, END_CELL_COUNT).map((cell) => readCellText(view, cell));
-    const lineBackground = getMedian(contents.map(({ background }) => background));
-    const texts = contents.filter(
-        ({ hasText, background }) => hasText && Math.abs(background - lineBackground) < MAX_BACKGROUND_DIFFERENCE,
-    );
-    return (
-        texts.length >= MIN_NUMBERED_FRACTION * contents.length &&
-        (startsWithSingleDigits(texts) || hasChangingDigits(texts))
-    );
-}
-
-function isRuler(view, cells) {
-    return startsWithNumbers(view, cells) || startsWithNumbers(view, [...cells].reverse());
-}
-
-/** Returns `extent` without those of its four outermost lines that number the rows or columns. */
-export async function trimRulers(image, { homography, pitch }, extent, scheduler) {
-    if (pitch < MIN_RULER_PITCH) {
-        return extent;
-    }
-    const view = { sampleLuma: createLumaSampler(image, homography), pitch };
+function listSides(extent) {
     const listRowCells = (row) => listIndices(extent.left, extent.right).map((column) => ({ column, row }));
     const listColumnCells = (column) => listIndices(extent.top, extent.bottom).map((row) => ({ column, row }));
-    const sides = [
-        { name: 'left', cells: listColumnCells(extent.left), inwardStep: 1 },
-        { name: 'top', cells: listRowCells(extent.top), inwardStep: 1 },
-        { name: 'right', cells: listColumnCells(extent.right - 1), inwardStep: -1 },
-        { name: 'bottom', cells: listRowCells(extent.bottom - 1), inwardStep: -1 },
+    return [
+        { name: 'left', listCells: listColumnCells, index: extent.left, inwardStep: 1 },
+        { name: 'top', listCells: listRowCells, index: extent.top, inwardStep: 1 },
+        { name: 'right', listCells: listColumnCells, index: extent.right - 1, inwardStep: -1 },
+        { name: 'bottom', listCells: listRowCells, index: extent.bottom - 1, inwardStep: -1 },
     ];
+}
+
+function isBeyondGridLines({ sampleLuma, getCellKind }, cells, innerCells) {
+    const isEnclosed = ({ column, row }) => getCellKind(column, row) === CELL_KINDS.enclosed;
+    const sampleCorner = ({ column, row }) => sampleLuma(column + CORNER_OFFSET, row + CORNER_OFFSET);
+    return (
+        getMatchingFraction(cells, isEnclosed) < MAX_UNLINED_FRACTION &&
+        getMatchingFraction(innerCells, isEnclosed) > MIN_LINED_FRACTION &&
+        getMedian(cells.map(sampleCorner)) > MIN_PAGE_LUMA
+    );
+}
+
+/** Returns `extent` without those of its four outermost lines of cells that are rulers. */
+export async function trimRulers(image, { lattice, getCellKind }, extent, scheduler) {
+    const view = { sampleLuma: createLumaSampler(image, lattice.homography), pitch: lattice.pitch, getCellKind };
+    const sides = listSides(extent);
     const trimmedExtent = { ...extent };
     await scheduler.runSteps(sides.length, (sideIndex) => {
-        const { name, cells, inwardStep } = sides[sideIndex];
-        if (isRuler(view, cells)) {
+        const { name, listCells, index, inwardStep } = sides[sideIndex];
+        const cells = listCells(index);
+        if (isBeyondGridLines(view, cells, listCells(index + inwardStep)) || hasNumbers(view, cells)) {
             trimmedExtent[name] += inwardStep;
         }
     });

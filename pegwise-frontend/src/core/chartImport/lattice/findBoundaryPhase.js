@@ -9,6 +9,8 @@ const BOUNDARY_RADIUS = PHASE_BIN_COUNT / 4;
 // A straight edge keeps this share of its contrast at these distances along it, in cells. No code or circle does.
 const STRAIGHT_EDGE_OFFSETS = [0.5, -0.5, 0.25, -0.25];
 const MIN_STRAIGHT_CONTRAST_RATIO = 0.3;
+
+// The contrast is measured between points this many pixels to either side, for a sample of the edges.
 const EDGE_HALF_WIDTH = 0.75;
 const MAX_TESTED_EDGE_COUNT = 4000;
 
@@ -17,6 +19,8 @@ const MAX_TESTED_EDGE_COUNT = 4000;
 const MIN_STRAIGHT_EDGE_FRACTION = 0.04;
 const MIN_STRAIGHT_LINE_COUNT = 5;
 const MIN_SYMMETRY_PEAK_RATIO = 4;
+
+// An edge lies on a line within this fraction of a cell, plus half a pixel.
 const MAX_LINE_PHASE_ERROR = 0.15;
 
 // A hole or a code is also symmetric, so this odd power confines the search to where the colors change.
@@ -57,6 +61,7 @@ function getProximity(phaseA, phaseB) {
 function findStraightEdgePhase(view, pitch, colorChangePhase) {
     const edges = findStraightEdges(view, pitch);
     const symmetries = measureSymmetries(compressProfile(createUprightProfile(edges, view.width)), pitch);
+    // A checkerboard has lines inside the cells too, and the change of colors decides between them.
     const best = findHighestScoring(
         symmetries,
         ({ phase, symmetry }) => symmetry * (2 + getProximity(phase, colorChangePhase)),

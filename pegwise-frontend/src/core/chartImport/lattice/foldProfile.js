@@ -1,5 +1,6 @@
+import { getSum } from '../../math/getSum.js';
 import { mapInSteps } from '../mapInSteps.js';
-import { findHighestScoring, getSum, listIndices } from '../statistics.js';
+import { findHighestScoring, listIndices } from '../statistics.js';
 
 export const PHASE_BIN_COUNT = 48;
 

@@ -1,17 +1,11 @@
-import { mapInSteps } from '../mapInSteps.js';
 import { findHighestScoring } from '../statistics.js';
-import { createUprightProfile } from './createEdgeProfile.js';
-import { findPitchCandidates } from './findPitchCandidates.js';
-
-// Cells are square, apart from foreshortening and stretched reposts.
-const MAX_ASPECT_RATIO = 1.35;
+import { isSimilarSize, listPitchPairs } from './listPitchPairs.js';
 
 // A fraction of the true pitch repeats much worse after one or two periods than after three or four.
 const MIN_FIRST_PERIOD_RATIO = 0.6;
 
 // Multiples of the pitch score at least as well as the pitch, so the smallest pair above this share of the best wins.
 const MIN_RELATIVE_SCORE = 0.4;
-const MIN_SCORE = 0.12;
 
 // A better pair overrules a smaller one when it is this far from a whole multiple, or its first period ratio
 // is this much higher.
@@ -21,49 +15,26 @@ const MIN_PERIOD_RATIO_GAIN = 1 / 3;
 // A pitch up to the size of a JPEG block that only weak edges show is an artifact of compression.
 const MAX_ARTIFACT_PITCH = 8.1;
 
-// The squares of a checkerboard background differ by less than this in luma, and up to four of them span a cell.
+// The squares of a checkerboard background differ by less than this in luma.
 const MAX_CHECKERBOARD_CONTRAST = 64;
-const MAX_CHECKERBOARD_RATIO = 4.4;
 
 // The strong edges skip the checkerboard's pitch when their first period ratio is below this.
 const MAX_SKIPPED_PERIOD_RATIO = 0.35;
 
-function getSizeRatio(a, b) {
-    return Math.max(a / b, b / a);
-}
+// Checkerboard squares, ring edges and letters repeat up to four times in a cell. Bold lines are five or more apart.
+const MAX_DETAIL_RATIO = 4.4;
 
-function createPair(column, row) {
-    const [first, second, third, fourth] = column.correlations.map((value, index) => value + row.correlations[index]);
-    return {
-        pitches: [column.pitch, row.pitch],
-        size: Math.sqrt(column.pitch * row.pitch),
-        score: Math.sqrt(column.score * row.score) / getSizeRatio(column.pitch, row.pitch),
-        firstPeriodRatio: Math.min(first, second) / Math.max(second, third, fourth, Number.EPSILON),
-    };
-}
-
-/** Returns the combinations of a column pitch and a row pitch at which the edges above `minContrast` repeat. */
-async function listPitchPairs(views, minContrast, scheduler) {
-    function findCandidates({ edges, width }) {
-        const includedEdges = edges.filter(({ contrast }) => contrast > minContrast);
-        return findPitchCandidates(createUprightProfile(includedEdges, width));
-    }
-    const [columnCandidates, rowCandidates] = await mapInSteps(views, findCandidates, scheduler);
-    return columnCandidates.flatMap((column) =>
-        rowCandidates
-            .filter((row) => getSizeRatio(column.pitch, row.pitch) < MAX_ASPECT_RATIO)
-            .map((row) => createPair(column, row))
-            .filter(({ score }) => score >= MIN_SCORE),
-    );
+function canBeDetailOf(pair, cellPair) {
+    const ratio = cellPair.size / pair.size;
+    return ratio > 1 && ratio < MAX_DETAIL_RATIO && !isSimilarSize(pair.size, cellPair.size);
 }
 
 /** Returns whether `other` is a few times larger and repeats better, and either more evenly or out of step. */
 function isContradictedBy(pair, other) {
     const ratio = other.size / pair.size;
-    const isNearby = ratio > MAX_ASPECT_RATIO && ratio < MAX_CHECKERBOARD_RATIO;
     const isOutOfStep = Math.abs(ratio - Math.round(ratio)) > MAX_MULTIPLE_ERROR;
     const isMoreEven = other.firstPeriodRatio - pair.firstPeriodRatio > MIN_PERIOD_RATIO_GAIN;
-    return isNearby && other.score > pair.score && (isOutOfStep || isMoreEven);
+    return canBeDetailOf(pair, other) && other.score > pair.score && (isOutOfStep || isMoreEven);
 }
 
 function findFundamentalPair(pairs) {
@@ -73,7 +44,7 @@ function findFundamentalPair(pairs) {
         (pair) => pair.score >= minScore && !periodicPairs.some((other) => isContradictedBy(pair, other)),
     );
     const minSize = Math.min(...strongPairs.map(({ size }) => size));
-    const smallestPairs = strongPairs.filter(({ size }) => size < minSize * MAX_ASPECT_RATIO);
+    const smallestPairs = strongPairs.filter(({ size }) => isSimilarSize(size, minSize));
     return findHighestScoring(smallestPairs, ({ score }) => score);
 }
 
@@ -81,11 +52,9 @@ function findFundamentalPair(pairs) {
 function findPairOverCheckerboard(pair, strongEdgePairs) {
     const cellPair = findFundamentalPair(strongEdgePairs);
     const isSkipped = strongEdgePairs
-        .filter(({ size }) => getSizeRatio(size, pair.size) < MAX_ASPECT_RATIO)
+        .filter(({ size }) => isSimilarSize(size, pair.size))
         .every(({ firstPeriodRatio }) => firstPeriodRatio < MAX_SKIPPED_PERIOD_RATIO);
-    const isCoarser =
-        cellPair !== null && cellPair.size > pair.size && cellPair.size < pair.size * MAX_CHECKERBOARD_RATIO;
-    return isSkipped && isCoarser ? cellPair : null;
+    return isSkipped && cellPair !== null && canBeDetailOf(pair, cellPair) ? cellPair : null;
 }
 
 /**

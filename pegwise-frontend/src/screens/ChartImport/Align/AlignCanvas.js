@@ -1,5 +1,5 @@
 import { Canvas } from '@shopify/react-native-skia';
-import { useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -15,9 +15,8 @@ import { useImageViewport } from './useImageViewport.js';
 const COUNT_NAMES = ['columnCount', 'rowCount'];
 
 /** The zoomable chart with its grid and handles. A drag changes the shared value `liveGrid`, and causes no render. */
-export default function AlignCanvas({ size, image, gridEditor }) {
+function AlignCanvas({ size, image, grid, onCornersChange, onCountsChange }) {
     const { getText } = useLocalization();
-    const { grid, setCornerPoints, setCounts } = gridEditor;
     // Worklets capture the size without the pixels.
     const imageSize = useMemo(() => ({ width: image.width, height: image.height }), [image]);
     const skiaImage = useSkiaImage(image);
@@ -61,7 +60,7 @@ export default function AlignCanvas({ size, image, gridEditor }) {
             </GestureDetector>
             {grid &&
                 COUNT_NAMES.map((countName) => (
-                    <SpacingHandle key={countName} {...geometry} countName={countName} onChange={setCounts} />
+                    <SpacingHandle key={countName} {...geometry} countName={countName} onChange={onCountsChange} />
                 ))}
             {grid &&
                 CORNER_NAMES.map((cornerName, cornerIndex) => (
@@ -71,9 +70,12 @@ export default function AlignCanvas({ size, image, gridEditor }) {
                         cornerIndex={cornerIndex}
                         imageSize={imageSize}
                         onDragChange={setDraggedCornerIndex}
-                        onMove={setCornerPoints}
+                        onMove={onCornersChange}
                     />
                 ))}
         </>
     );
 }
+
+// Each render redraws the chart, and the parent renders for every progress report.
+export default memo(AlignCanvas);

@@ -25,7 +25,15 @@ export default function AlignStep({ decoding, gridEditor, onNext }) {
     }
     const editor = (
         <View style={styles.editor} onLayout={handleLayout}>
-            {size && <AlignCanvas size={size} image={decoding.image} gridEditor={gridEditor} />}
+            {size && (
+                <AlignCanvas
+                    size={size}
+                    image={decoding.image}
+                    grid={gridEditor.grid}
+                    onCornersChange={gridEditor.setCornerPoints}
+                    onCountsChange={gridEditor.setCounts}
+                />
+            )}
             {detection.isPending && (
                 <TaskProgress
                     message={getText('chartImport.align.finding')}

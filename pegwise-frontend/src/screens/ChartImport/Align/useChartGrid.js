@@ -38,14 +38,20 @@ export function useChartGrid(image) {
         return image && !detection.isPending ? (detection.value ?? createManualGrid(image)) : null;
     }, [image, edit, fittedGrid, detection.isPending, detection.value]);
 
+    const setCornerPoints = useCallback(
+        (cornerPoints) => setEdit({ grid: { ...grid, cornerPoints }, shouldCount: true }),
+        [grid],
+    );
+    const setCounts = useCallback((counts) => setEdit({ grid: { ...grid, ...counts }, shouldCount: false }), [grid]);
+
     return {
         grid,
         status: getStatus({ edit, detection, counting }),
         detection,
         counting,
         canReset: edit !== null,
-        setCornerPoints: (cornerPoints) => setEdit({ grid: { ...grid, cornerPoints }, shouldCount: true }),
-        setCounts: (counts) => setEdit({ grid: { ...grid, ...counts }, shouldCount: false }),
+        setCornerPoints,
+        setCounts,
         cancelDetection() {
             setIsDetectionCancelled(true);
             setEdit({ grid: createManualGrid(image), shouldCount: false });

@@ -42,10 +42,10 @@ function ListHeader({ materials, recognition }) {
 
     return (
         <View style={styles.header}>
-            <Text variant="label" isBold style={styles.headerItem}>
+            <Text variant="label" isBold style={styles.totals}>
                 {formatBeadTotals(beadCounts, getText)}
             </Text>
-            <BrandPicker brandId={recognition.brandId} onChange={recognition.setBrandId} style={styles.headerItem} />
+            <BrandPicker brandId={recognition.brandId} onChange={recognition.setBrandId} style={styles.picker} />
         </View>
     );
 }
@@ -106,7 +106,8 @@ export default function RecognizedColors({ recognition, onAdjustGrid, children }
 
 const styles = StyleSheet.create({
     header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
-    headerItem: { flex: 1 },
+    totals: { flex: 1 },
+    picker: { minWidth: '40%', maxWidth: '65%' },
     row: {
         minHeight: sizes.buttonHeight,
         flexDirection: 'row',

@@ -1,4 +1,6 @@
-import { useMemo } from 'react';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
+import { useMemo, useState } from 'react';
+import IconButton from '../../../components/IconButton.js';
 import PatternCanvas from '../../../components/PatternCanvas/PatternCanvas.js';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
 import { createProjectSession } from '../../../core/editing/createProjectSession.js';
@@ -6,17 +8,28 @@ import { createProject } from '../../../core/project/createProject.js';
 import ReviewOverlay from './ReviewOverlay.js';
 
 /** The recognized cells, or in the `'chart'` view, the chart straightened onto the same cells at the same zoom. */
-export default function ReviewCanvas({ pattern, view, ...overlayProps }) {
+export default function ReviewCanvas({ recognition, image, grid, view }) {
     const { getText } = useLocalization();
+    const { pattern, doubtfulCellIndices } = recognition;
     const session = useMemo(() => createProjectSession(createProject(pattern)), [pattern]);
+    const [hasOutlines, setHasOutlines] = useState(true);
+    const isChartVisible = view === 'chart';
+    const overlayProps = { image, grid, isChartVisible, outlinedCellIndices: hasOutlines ? doubtfulCellIndices : null };
 
+    const controls = doubtfulCellIndices.length > 0 && (
+        <IconButton
+            icon={SquareDashed}
+            label={getText('chartImport.review.outlineDoubtful')}
+            isSelected={hasOutlines}
+            onPress={() => setHasOutlines(!hasOutlines)}
+        />
+    );
     return (
         <PatternCanvas
             session={session}
             label={getText(`chartImport.review.views.${view}`)}
-            renderOverlay={(geometry) => (
-                <ReviewOverlay {...geometry} {...overlayProps} isChartVisible={view === 'chart'} />
-            )}
+            controls={controls}
+            renderOverlay={(geometry) => <ReviewOverlay {...geometry} {...overlayProps} />}
         />
     );
 }

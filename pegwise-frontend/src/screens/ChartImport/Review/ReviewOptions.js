@@ -8,7 +8,7 @@ import { spacing } from '../../../styles/tokens.js';
 
 const VIEWS = ['beads', 'chart'];
 
-export default function ReviewOptions({ recognition, view, onViewChange, hasOutlines, onOutlinesChange }) {
+export default function ReviewOptions({ recognition, view, onViewChange }) {
     const { getText } = useLocalization();
     const doubtfulCount = recognition.doubtfulCellIndices.length;
 
@@ -20,16 +20,15 @@ export default function ReviewOptions({ recognition, view, onViewChange, hasOutl
                 value={view}
                 onChange={onViewChange}
             />
-            <Notice tone="warning" message={getText('chartImport.review.verify')} />
+            <Notice
+                tone="warning"
+                message={
+                    doubtfulCount > 0
+                        ? getText('chartImport.review.verifyDoubtful', { count: doubtfulCount })
+                        : getText('chartImport.review.verify')
+                }
+            />
             <ListCard style={styles.card}>
-                {doubtfulCount > 0 && (
-                    <SwitchRow
-                        title={getText('chartImport.review.doubtful', { count: doubtfulCount })}
-                        isCompact
-                        value={hasOutlines}
-                        onChange={onOutlinesChange}
-                    />
-                )}
                 <SwitchRow
                     title={getText('chartImport.review.mergeIsolated')}
                     isCompact

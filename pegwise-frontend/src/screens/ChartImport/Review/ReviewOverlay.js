@@ -8,7 +8,7 @@ import { useSkiaImage } from '../../../hooks/useSkiaImage.js';
 import { colors } from '../../../styles/tokens.js';
 import ChartImage from '../ChartImage.js';
 
-// In points. The white halo keeps an outline visible on dark and red beads.
+// In points. A light line in a dark halo is visible on any bead.
 const OUTLINE_WIDTH = 1.75;
 const HALO_WIDTH = 3.5;
 
@@ -50,8 +50,8 @@ export default function ReviewOverlay({ layout, transform, image, grid, isChartV
                         )}
                         {outlinesPath !== '' && (
                             <Group style="stroke">
-                                <Path path={outlinesPath} strokeWidth={haloWidth} color={colors.surface} />
-                                <Path path={outlinesPath} strokeWidth={outlineWidth} color={colors.primary} />
+                                <Path path={outlinesPath} strokeWidth={haloWidth} color={colors.textPrimary} />
+                                <Path path={outlinesPath} strokeWidth={outlineWidth} color={colors.accent} />
                             </Group>
                         )}
                     </Group>

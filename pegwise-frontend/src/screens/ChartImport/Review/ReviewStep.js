@@ -5,6 +5,7 @@ import Footer from '../../../components/Footer.js';
 import LoadingState from '../../../components/LoadingState.js';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
 import { useLayout } from '../../../hooks/useLayout.js';
+import { colors, sizes } from '../../../styles/tokens.js';
 import ChartErrorState from '../ChartErrorState.js';
 import CreatePatternButton from './CreatePatternButton.js';
 import RecognizedColors from './RecognizedColors.js';
@@ -16,7 +17,6 @@ export default function ReviewStep({ imageFile, image, grid, recognition, onBack
     const { getText } = useLocalization();
     const { isLandscape, sidePaneWidth } = useLayout();
     const [view, setView] = useState('beads');
-    const [hasOutlines, setHasOutlines] = useState(true);
     const { pattern, failedTask } = recognition;
 
     if (failedTask) {
@@ -33,28 +33,16 @@ export default function ReviewStep({ imageFile, image, grid, recognition, onBack
     }
     return (
         <View style={[styles.fill, isLandscape && styles.row]}>
-            <View style={styles.fill}>
+            <View style={[styles.canvasPane, !isLandscape && styles.upperPane]}>
                 <AppliedInsets isBottomApplied={!isLandscape}>
-                    <ReviewCanvas
-                        pattern={pattern}
-                        image={image}
-                        grid={grid}
-                        view={view}
-                        outlinedCellIndices={hasOutlines ? recognition.doubtfulCellIndices : null}
-                    />
+                    <ReviewCanvas recognition={recognition} view={view} image={image} grid={grid} />
                 </AppliedInsets>
             </View>
             <View style={isLandscape ? { width: sidePaneWidth } : styles.lowerPane}>
                 <AppliedInsets isBottomApplied>
                     <RecognizedColors recognition={recognition} onAdjustGrid={onBack}>
                         {pattern.palette.length > 0 && (
-                            <ReviewOptions
-                                recognition={recognition}
-                                view={view}
-                                onViewChange={setView}
-                                hasOutlines={hasOutlines}
-                                onOutlinesChange={setHasOutlines}
-                            />
+                            <ReviewOptions recognition={recognition} view={view} onViewChange={setView} />
                         )}
                     </RecognizedColors>
                 </AppliedInsets>
@@ -69,5 +57,8 @@ export default function ReviewStep({ imageFile, image, grid, recognition, onBack
 const styles = StyleSheet.create({
     fill: { flex: 1 },
     row: { flexDirection: 'row' },
-    lowerPane: { flex: 1.3 },
+    canvasPane: { flex: 1, backgroundColor: colors.canvasBackground },
+    // Balances the toolbar at the right, so that the pattern is centered.
+    upperPane: { paddingLeft: sizes.touchTarget },
+    lowerPane: { flex: 1.45 },
 });
