@@ -6,7 +6,7 @@ import { locatePatternCanvas } from './patternCanvas.js';
 
 const GRID_SIZE = { width: 20, height: 20 };
 const ORANGE = [247, 124, 49];
-const WHITE = [255, 255, 255];
+const EMPTY_GRAY = [233, 232, 233];
 
 // A point of a cell that is clear of its label, its peg and the grid lines.
 const getSamplePoint = ([column, row]) => [column, row - 0.3];
@@ -43,7 +43,7 @@ test('a fast drag with one finger paints every cell that it crosses', async (tes
     ]);
 
     const colors = await canvas.readColors([1, 2, 9, 16, 17].map((column) => getSamplePoint([column, 10])));
-    assert.deepEqual(colors, [WHITE, ORANGE, ORANGE, ORANGE, WHITE]);
+    assert.deepEqual(colors, [EMPTY_GRAY, ORANGE, ORANGE, ORANGE, EMPTY_GRAY]);
 });
 
 test('a tap paints one cell', async (testContext) => {
@@ -52,7 +52,7 @@ test('a tap paints one cell', async (testContext) => {
     await canvas.tapCell([12, 12]);
 
     const colors = await canvas.readColors([11, 12, 13].map((column) => getSamplePoint([column, 12])));
-    assert.deepEqual(colors, [WHITE, ORANGE, WHITE]);
+    assert.deepEqual(colors, [EMPTY_GRAY, ORANGE, EMPTY_GRAY]);
 });
 
 test('a pinch enlarges the bead between the fingers without moving it', async (testContext) => {
@@ -73,7 +73,7 @@ test('a pinch whose first finger lands early and moves leaves no bead', async (t
 
     assert.deepEqual(
         await canvas.readColors([5, 6, 7, 8].map((row) => getSamplePoint([4, row]))),
-        Array(4).fill(WHITE),
+        Array(4).fill(EMPTY_GRAY),
     );
     assert.equal(await undoButton.isDisabled(), true);
 });

@@ -5,8 +5,8 @@ import { createFillPaint } from './createFillPaint.js';
 import { getDetailLevel } from './detailLevel.js';
 import { createCellShader } from './shaders/createCellShader.js';
 
-// Replaces pegs that are too small to draw, so that a white bead still differs from an empty cell.
-const PEG_TINT = 'rgba(52, 46, 55, 0.1)';
+// Replaces pegs that are too small to draw, so that an off-white bead still differs from an empty cell.
+const PEG_TINT = 'rgba(52, 46, 55, 0.16)';
 
 function createTileShader(pattern, { area, appearance, isMinified }) {
     const { width, height } = area;

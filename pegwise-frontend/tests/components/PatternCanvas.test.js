@@ -19,8 +19,8 @@ const ROWS = Array(30).fill('1'.repeat(30)).with(10, '11111111114'.padEnd(30, '1
 const BLUE = '#0F54C0';
 const TOUCHES_DOWN_EVENT_TYPE = 1;
 
-async function renderCanvas({ gridSize = GRID_SIZE, ...props } = {}) {
-    const session = createProjectSession(createTestProject({ rows: ROWS }));
+async function renderCanvas({ rows = ROWS, gridSize = GRID_SIZE, ...props } = {}) {
+    const session = createProjectSession(createTestProject({ rows }));
     const navigation = { setOptions: jest.fn() };
     const onRender = jest.fn();
     const strokeEvents = [];
@@ -234,6 +234,18 @@ test('a change in an open operation is drawn without a React render', async () =
     expect(onRender).not.toHaveBeenCalled();
 });
 
+test('a change of every cell of a large pattern is drawn', async () => {
+    const gridSize = { width: 230, height: 230 };
+    const { session, getCellCenter } = await renderCanvas({ rows: Array(230).fill('1'.repeat(230)), gridSize });
+    const point = getCellCenter([225, 225]);
+    await waitFor(() => expect(readFrameHex(point)).toBe('#F77C31'));
+
+    session.beginOperation('edit');
+    session.setCells([...session.getProject().cells.keys()], 4);
+
+    await waitFor(() => expect(readFrameHex(point)).toBe(BLUE));
+});
+
 describe('a followed cell', () => {
     // At 20 points per cell: the second column beside the ruler, and the eleventh row from the top.
     const FOLLOWED_POINT = { x: 54, y: 234 };
@@ -244,9 +256,9 @@ describe('a followed cell', () => {
         await waitFor(() => expect(readFrameHex(FOLLOWED_POINT)).toBe(BLUE));
     });
 
-    test('has a dark outline around its row', async () => {
+    test('has a mint outline around its row', async () => {
         await renderCanvas({ followedCell: { x: 10, y: 10 } });
 
-        await waitFor(() => expect(readFrameHex({ x: 200, y: FOLLOWED_POINT.y - 11.5 })).toBe('#342E37'));
+        await waitFor(() => expect(readFrameHex({ x: 200, y: FOLLOWED_POINT.y - 11.5 })).toBe('#94FEEC'));
     });
 });

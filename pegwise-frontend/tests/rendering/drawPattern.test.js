@@ -24,12 +24,18 @@ describe('views', () => {
 
     test.each([
         ['beads', ['#D2D1D3', BACKGROUND]],
-        ['chart', ['#C4C2C5', '#EDECED']],
+        ['chart', ['#AAA7AB', '#E9E8E9']],
         ['ironed', [BACKGROUND, BACKGROUND]],
     ])('in the %s view, the center and the corner of an empty cell are %j', (view, expectedHexes) => {
         const pixels = renderRows(['.'], { view });
 
         expect([pixels.getHex(20, 20), pixels.getHex(2, 2)]).toEqual(expectedHexes);
+    });
+
+    test('the chart draws a contour where an empty cell touches a bead', () => {
+        const pixels = renderRows(['3.']);
+
+        expect([pixels.getHex(41, 20), pixels.getHex(78, 20)]).toEqual(['#AAA7AB', '#E9E8E9']);
     });
 
     test('a bead is a ring with an open hole', () => {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
-import { MAX_CELL_SIZE } from '../../core/viewport/canvasLayout.js';
+import { MAX_CELL_SIZE, RULER_SIZE } from '../../core/viewport/canvasLayout.js';
 import { colors, radii, shadows, spacing } from '../../styles/tokens.js';
 import IconButton from '../IconButton.js';
 import Minimap from './Minimap.js';
@@ -26,7 +26,7 @@ export default function CanvasControls({ commands, children, ...minimapProps }) 
     );
 
     return (
-        <>
+        <View style={styles.layer}>
             {isZoomedIn && <Minimap {...minimapProps} />}
             <View role="toolbar" style={[styles.toolbar, !layout.isToolbarVertical && styles.row]}>
                 {children}
@@ -37,15 +37,25 @@ export default function CanvasControls({ commands, children, ...minimapProps }) 
                     onPress={isZoomedIn ? commands.fitGrid : commands.zoomToCenter}
                 />
             </View>
-        </>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    toolbar: {
+    // Where both do not fit side by side, the minimap wraps above the toolbar.
+    layer: {
         position: 'absolute',
+        left: RULER_SIZE + spacing.sm,
         right: spacing.sm,
         bottom: spacing.sm,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'flex-end',
+        gap: spacing.sm,
+        pointerEvents: 'box-none',
+    },
+    toolbar: {
+        marginLeft: 'auto',
         gap: 2,
         padding: 2,
         borderRadius: radii.pill,

@@ -2,10 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
-import { RULER_SIZE } from '../../core/viewport/canvasLayout.js';
 import { centerViewport, getVisibleArea } from '../../core/viewport/viewport.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
-import { colors, radii, shadows, sizes, spacing } from '../../styles/tokens.js';
+import { colors, radii, shadows, sizes } from '../../styles/tokens.js';
 import PatternThumbnail from '../PatternThumbnail.js';
 
 const MAX_MAP_SIZE = 96;
@@ -71,9 +70,6 @@ export default function Minimap({ pattern, appearance, layout, viewport, transfo
 
 const styles = StyleSheet.create({
     frame: {
-        position: 'absolute',
-        left: RULER_SIZE + spacing.sm,
-        bottom: spacing.sm,
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: radii.input,

@@ -9,6 +9,10 @@ import { fillRectangle } from '../fillRectangle.js';
 const OUTLINE_WIDTH = 2;
 const BORDER_WIDTH = 1;
 
+// Each pairs a light and a dark color, so that the line shows on any bead.
+const OUTLINE_STYLE = { color: colors.accent, borderColor: colors.textPrimary };
+const AXIS_STYLE = { color: colors.success, borderColor: colors.surface };
+
 function getCanvasRectangle(area, { x, y, cellSize }) {
     'worklet';
     return {
@@ -26,11 +30,11 @@ function fillWithBorder(canvas, rectangles, { color, borderColor }) {
     rectangles.forEach((rectangle) => fillRectangle(canvas, rectangle, color));
 }
 
-/** Draws `lines`, which are rectangles with a width or a height of 0. A white border keeps them visible on dark beads. */
-function drawLines(canvas, lines, color) {
+/** Draws `lines`, which are rectangles with a width or a height of 0. */
+function drawLines(canvas, lines, style) {
     'worklet';
     const rectangles = lines.map((line) => expandRectangle(line, OUTLINE_WIDTH / 2));
-    fillWithBorder(canvas, rectangles, { color, borderColor: colors.surface });
+    fillWithBorder(canvas, rectangles, style);
 }
 
 /** Draws the line outside `rectangle`, so that it hides nothing of small cells. */
@@ -43,7 +47,7 @@ function drawOutline(canvas, rectangle) {
         { x, y, width: 0, height },
         { x: x + width, y, width: 0, height },
     ];
-    drawLines(canvas, edges, colors.textPrimary);
+    drawLines(canvas, edges, OUTLINE_STYLE);
 }
 
 function drawSymmetryAxes(canvas, { x, y, width, height }, { isLeftRight, isTopBottom }) {
@@ -55,7 +59,7 @@ function drawSymmetryAxes(canvas, { x, y, width, height }, { isLeftRight, isTopB
     if (isTopBottom) {
         axes.push({ x, y: y + height / 2, width, height: 0 });
     }
-    drawLines(canvas, axes, colors.success);
+    drawLines(canvas, axes, AXIS_STYLE);
 }
 
 /** Draws the rulers along the grid's top and left edges, or along the canvas's once those edges are out of view. */

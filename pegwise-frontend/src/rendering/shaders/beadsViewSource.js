@@ -3,9 +3,11 @@ export const BEADS_VIEW_SOURCE = `
 const float RING_RADIUS = 0.335;
 const float RING_HALF_WIDTH = 0.155;
 const float SHADOW_OFFSET = 0.05;
+const float PEG_RADIUS = 0.115;
+const float PEG_OPACITY = 0.22;
 
-half4 drawEmptyCell(float2 center, float2 offset) {
-    return drawPeg(offset);
+noinline half4 drawEmptyCell(float2 center, float2 offset) {
+    return PEG_COLOR * (hasPegs * PEG_OPACITY * getCoverage(length(offset) - PEG_RADIUS));
 }
 
 noinline half4 drawBead(float2 center, float2 offset, half3 color) {

@@ -26,8 +26,6 @@ const half4 PEG_COLOR = ${formatColor(colors.textPrimary)};
 const half4 MARK_COLOR = ${formatColor(colors.success)};
 const half4 FLAG_COLOR = ${formatColor(colors.error)};
 const float2 LIGHT_DIRECTION = float2(-0.6, -0.8);
-const float PEG_RADIUS = 0.115;
-const float PEG_OPACITY = 0.22;
 const float MARK_STROKE_RADIUS = 0.06;
 const float FLAG_INSET = 0.38;
 
@@ -71,10 +69,6 @@ noinline half4 drawFlag(half4 bead, float2 offset) {
     float borderDistance = mix(-1, FLAG_INSET, sqrt(detail)) - max(abs(offset.x), abs(offset.y));
     half4 separatedBead = mix(bead, half4(1), getCoverage(borderDistance - 0.07));
     return mix(separatedBead, FLAG_COLOR, getCoverage(borderDistance));
-}
-
-noinline half4 drawPeg(float2 offset) {
-    return PEG_COLOR * (hasPegs * PEG_OPACITY * getCoverage(length(offset) - PEG_RADIUS));
 }
 
 ${viewSource}
