@@ -1,3 +1,5 @@
+import { getCandidateColors } from 'pegwise-frontend/src/core/catalog/getCandidateColors.js';
+import { convertPatternColors } from 'pegwise-frontend/src/core/conversion/convertPatternColors.js';
 import { locatePatternCanvas } from '../../e2e/patternCanvas.js';
 
 const GRID_SIZE = { width: 41, height: 41 };
@@ -38,14 +40,22 @@ function clearProject(project) {
     return { ...project, origin: 'blank', palette: [], cells: new Uint16Array(project.cells.length), images: {} };
 }
 
+function convertToPerler(project) {
+    const kit = { brandId: 'perler-midi', kitId: 'all' };
+    return { ...project, ...kit, ...convertPatternColors(project, getCandidateColors(kit)) };
+}
+
 export const scenarios = [
     createScenario('editor-fitted'),
     createScenario('editor-zoomed', ({ pressButton }) => pressButton('canvas.zoomIn')),
-    createScenario('editor-beads', ({ pressButton }) => pressButton('editor.views.beads')),
-    createScenario('editor-ironed', async ({ pressButton }) => {
-        await pressButton('editor.views.beads');
-        await pressButton('editor.views.ironed');
-    }),
+    ...['beads', 'ironed'].map((view) =>
+        createScenario(`editor-${view}`, async ({ pressButton }) => {
+            await pressButton('editor.view');
+            await pressButton(`editor.views.${view}`);
+        }),
+    ),
+    createScenario('editor-view-menu', ({ pressButton }) => pressButton('editor.view')),
+    createScenario('editor-named-colors', null, { editProject: convertToPerler }),
     createScenario('editor-more-tools', ({ openMoreTools }) => openMoreTools()),
     createScenario('editor-selection', async ({ canvas, selectMoreTool }) => {
         await selectMoreTool('editor.tools.select');

@@ -9,7 +9,7 @@ import MoreToolsSheet from './MoreToolsSheet.js';
 import SelectionBar from './SelectionBar.js';
 import ToolRow from './ToolRow.js';
 
-/** The controls of an upright phone. A tool that was chosen in the sheet shows on the button that opens the sheet. */
+/** The controls of a phone in portrait. A tool that was chosen in the sheet shows on the button that opens the sheet. */
 export default function BottomPanel({ editor, actions }) {
     const { getText } = useLocalization();
     const [isSheetOpen, setIsSheetOpen] = useState(false);

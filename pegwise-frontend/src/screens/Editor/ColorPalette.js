@@ -56,7 +56,7 @@ function ColorGrid({ paletteColors, selectedIndex, maxRowCount, renderColor }) {
     );
 }
 
-/** The colors on offer, in up to `maxRowCount` visible rows, and the button that searches the whole brand. */
+/** The selectable colors, in up to `maxRowCount` visible rows, and the button that searches the whole brand. */
 export default function ColorPalette({ editor, maxRowCount = 1 }) {
     const { getText } = useLocalization();
     const [isPickerOpen, setIsPickerOpen] = useState(false);

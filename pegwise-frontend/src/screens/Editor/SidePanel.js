@@ -5,6 +5,7 @@ import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import ScrollPane from '../../components/ScrollPane.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { useFontScale } from '../../hooks/useFontScale.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { spacing } from '../../styles/tokens.js';
 import ColorPalette from './ColorPalette.js';
@@ -23,6 +24,7 @@ const PORTRAIT_GRID = { toolColumnCount: 3, colorRowCount: 11.5 };
 export default function SidePanel({ editor, actions }) {
     const { getText } = useLocalization();
     const { isLandscape, isCompactHeight } = useLayout();
+    const fontScale = useFontScale();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const { options, selectTool, updateOptions } = editor;
     const { toolColumnCount, colorRowCount } = isLandscape ? LANDSCAPE_GRID : PORTRAIT_GRID;
@@ -32,7 +34,7 @@ export default function SidePanel({ editor, actions }) {
             <Card style={styles.tools}>
                 <ToolRow
                     toolIds={Object.keys(EDITOR_TOOLS)}
-                    columnCount={toolColumnCount}
+                    columnCount={Math.floor(toolColumnCount / fontScale)}
                     options={options}
                     onSelect={selectTool}
                 />

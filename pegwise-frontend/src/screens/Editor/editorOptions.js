@@ -36,3 +36,8 @@ export const SYMMETRIES = {
 };
 
 export const FLIP_ICONS = { horizontal: FlipHorizontal, vertical: FlipVertical };
+
+/** The chart starts with its lines, and the two views of the finished piece start without. */
+export function createDisplayOptions(view) {
+    return { view, hasGrid: view === 'chart', hasBoardLines: view === 'chart' };
+}

@@ -8,20 +8,20 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue.js';
 // Counting reads every cell, so it waits for a pause between edits.
 const RECOUNT_DELAY_MS = 1000;
 
-function removeRepeatedColors(colors) {
+function deduplicateColors(colors) {
     return [...new Map(colors.map((color) => [color.code, color])).values()];
 }
 
 /**
- * Returns the colors on offer and the current one. They start as the pattern's colors by count, and later ones are
+ * Returns the selectable colors and the current one. They start as the pattern's colors by count, and later ones are
  * appended, so no color moves or disappears during editing. A blank board also offers a basic set.
  */
 export function useEditorColors(project) {
     const { brandId, kitId, origin, isSample } = project;
-    const settledProject = useDebouncedValue(project, RECOUNT_DELAY_MS);
+    const debouncedProject = useDebouncedValue(project, RECOUNT_DELAY_MS);
     const usedColors = useMemo(
-        () => sortMaterials(countBeads(settledProject), 'count').map(({ color }) => color),
-        [settledProject],
+        () => sortMaterials(countBeads(debouncedProject), 'count').map(({ color }) => color),
+        [debouncedProject],
     );
     const [initialColors] = useState(usedColors);
     const [chosenColors, setChosenColors] = useState([]);
@@ -32,7 +32,7 @@ export function useEditorColors(project) {
         const isInBrand = (color) => color.brandId === brandId;
         const needsStarterColors = (origin === 'blank' && !isSample) || !usedColors.some(isInBrand);
         const starterColors = needsStarterColors ? getStarterColors(getCandidateColors({ brandId, kitId })) : [];
-        const colors = removeRepeatedColors(
+        const colors = deduplicateColors(
             [...initialColors, ...starterColors, ...chosenColors, ...usedColors].filter(isInBrand),
         );
         return { colors, color: chosenColors.findLast(isInBrand) ?? colors[0], selectColor };

@@ -4,7 +4,7 @@ import { SYMMETRIES } from './editorOptions.js';
 
 /** Returns the stroke callbacks of `PatternCanvas` that apply the editor's current tool. */
 export function useToolStroke({ session, options, color, selection, selectionOutline, selectColor, changeSelection }) {
-    const activeRef = useRef(null);
+    const activeStrokeRef = useRef(null);
 
     function handleStrokeStart(segment) {
         const startStroke = DRAWING_TOOLS[options.toolId];
@@ -23,13 +23,13 @@ export function useToolStroke({ session, options, color, selection, selectionOut
             onSelectionChange: changeSelection,
         };
         const stroke = startStroke(context, segment);
-        activeRef.current = { stroke, snapshot: session.getSnapshot() };
+        activeStrokeRef.current = { stroke, snapshot: session.getSnapshot() };
         stroke.extendStroke(segment);
     }
 
     /** Returns `null` once another change, such as a button pressed by the other hand, has committed the stroke. */
     function getActiveStroke() {
-        return activeRef.current?.snapshot === session.getSnapshot() ? activeRef.current.stroke : null;
+        return activeStrokeRef.current?.snapshot === session.getSnapshot() ? activeStrokeRef.current.stroke : null;
     }
 
     return {
@@ -37,12 +37,12 @@ export function useToolStroke({ session, options, color, selection, selectionOut
         onStrokeMove: (segment) => getActiveStroke()?.extendStroke(segment),
         onStrokeEnd() {
             getActiveStroke()?.finishStroke();
-            activeRef.current = null;
+            activeStrokeRef.current = null;
         },
         onStrokeCancel() {
             session.cancelOperation();
             selectionOutline.set(selection?.area ?? null);
-            activeRef.current = null;
+            activeStrokeRef.current = null;
         },
     };
 }

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createTestProject, formatPatternRows } from '../../support/createTestProject.js';
-import { pressButton, resizeWindow } from '../../support/interactions.js';
+import { createTestProject, formatPatternRows, TEST_PALETTE } from '../../support/createTestProject.js';
+import { pressButton, resizeWindow, selectMenuItem } from '../../support/interactions.js';
 import { layOutPatternCanvas } from '../../support/patternCanvas.js';
 import { pressControl } from '../../support/pressControl.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -89,7 +89,22 @@ describe('drawing', () => {
     });
 });
 
+test('the ironed view starts without grid lines', async () => {
+    await openEditor(['1']);
+    await pressButton('View as');
+
+    await selectMenuItem('Ironed piece');
+
+    expect(await screen.findByRole('button', { name: 'Grid lines', selected: false })).toBeOnTheScreen();
+});
+
 describe('colors', () => {
+    test('the current color shows its cell label and its name', async () => {
+        await openEditor(['1'], { palette: [{ ...TEST_PALETTE[0], label: '646', name: 'Toffee' }] });
+
+        expect(screen.getByRole('radio', { checked: true })).toHaveTextContent('646Toffee');
+    });
+
     test('Pick takes the color of a bead and returns to the previous tool', async () => {
         const { tapCell, loadRows } = await openEditor(['1114']);
         await pressButton('Fill');
