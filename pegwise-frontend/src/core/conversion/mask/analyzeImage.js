@@ -1,6 +1,7 @@
 import { createColorModel } from './createColorModel.js';
 import { createLabImage, TRANSPARENT_LIGHTNESS } from './createLabImage.js';
 import { createRegionGraph } from './createRegionGraph.js';
+import { findChromaKeyRegions } from './findChromaKeyRegions.js';
 import { findSuperpixels } from './findSuperpixels.js';
 import { getBorderWeights, getCenterWeights } from './positionWeights.js';
 
@@ -45,6 +46,7 @@ export async function analyzeImage(image, scheduler) {
     const labImage = await createLabImage(image, ANALYSIS_SIZE, scheduler.createStage(0, 0.25));
     const superpixels = await findSuperpixels(labImage, scheduler.createStage(0.25, 0.8));
     const graph = await createRegionGraph(labImage, superpixels, scheduler.createStage(0.8, 1));
+    const borderWeights = getBorderWeights(labImage, superpixels);
     return {
         labImage,
         ...superpixels,
@@ -52,6 +54,7 @@ export async function analyzeImage(image, scheduler) {
         ...getArcCosts(graph),
         colorModel: createColorModel(superpixels.regions),
         centerWeights: getCenterWeights(labImage, superpixels),
-        ...getAlphaEvidence(superpixels.regions, getBorderWeights(labImage, superpixels)),
+        chromaKeyIndices: findChromaKeyRegions(superpixels, borderWeights),
+        ...getAlphaEvidence(superpixels.regions, borderWeights),
     };
 }

@@ -21,7 +21,7 @@ function getCoverages({ labImage: { width, height }, regionIndices, regions }, m
 }
 
 /**
- * Returns what the strokes say about each region, from -1 (Remove) to 1 (Keep). `coverages` is the painted fraction
+ * Returns the evidence of `maskStrokes` for each region, from -1 (Remove) to 1 (Keep). `coverages` is the painted fraction
  * of a region. `influences` spreads from the strokes and stops at edges. `removedIndices` lists the removed regions.
  */
 export function getStrokeEvidence(analysis, maskStrokes) {

@@ -26,7 +26,9 @@ async function optimizeLabels(analysis, { strokeEvidence, ...initialState }, sch
     let { labels, colorScores } = initialState;
     await scheduler.runSteps(ITERATION_COUNT, (iterationIndex) => {
         // Only the last cut keeps enclosed regions, so their background color does not enter the subject's model.
-        const shouldKeepEnclosedRegions = iterationIndex === ITERATION_COUNT - 1;
+        // With a chroma key, color alone is reliable and no cut keeps them.
+        const shouldKeepEnclosedRegions =
+            iterationIndex === ITERATION_COUNT - 1 && analysis.chromaKeyIndices.length === 0;
         const scores = scoreRegions(analysis, { labels, colorScores, strokeEvidence, shouldKeepEnclosedRegions });
         labels = findMinimumCut(analysis.graph, scores, analysis.cutCosts);
         colorScores = getLabeledColorScores(analysis, strokeEvidence.influences, labels);

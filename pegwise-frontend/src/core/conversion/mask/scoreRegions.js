@@ -37,12 +37,13 @@ function isEnclosed({ labImage: { width, height }, regionIndices }, labels, regi
  * which keeps a white area inside an outline on a white background.
  */
 export function scoreRegions(analysis, { labels, colorScores, strokeEvidence, shouldKeepEnclosedRegions }) {
-    const { regions, graph, crossingCosts, borderWeights, centerWeights, alphaScores } = analysis;
+    const { regions, graph, crossingCosts, borderWeights, centerWeights, alphaScores, chromaKeyIndices } = analysis;
     const { coverages, influences, removedIndices } = strokeEvidence;
     const borderIndices = [...regions.keys()].filter(
         (regionIndex) => borderWeights[regionIndex] > MIN_SEED_BORDER_WEIGHT && !labels[regionIndex],
     );
-    const backgroundDistances = getGeodesicDistances(graph, crossingCosts, [...borderIndices, ...removedIndices]);
+    const seedIndices = [...borderIndices, ...removedIndices, ...chromaKeyIndices];
+    const backgroundDistances = getGeodesicDistances(graph, crossingCosts, seedIndices);
 
     function getImageScore(regionIndex) {
         if (shouldKeepEnclosedRegions && !labels[regionIndex] && isEnclosed(analysis, labels, regions[regionIndex])) {

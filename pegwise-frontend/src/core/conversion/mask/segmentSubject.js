@@ -27,9 +27,12 @@ export async function segmentSubject(image, { maskStrokes = [], signal, onProgre
         { automaticLabels, maskStrokes },
         scheduler.createStage(0.7, 0.8),
     );
-    const mask = await upsampleLabels(image, analysis, regionLabels, scheduler.createStage(0.8, 1));
-    paintStrokes(mask, maskStrokes);
-    fillHoles(mask, maskStrokes);
-    removeDetachedComponents(mask, maskStrokes);
+    const mask = await upsampleLabels(image, analysis, regionLabels, scheduler.createStage(0.8, 0.95));
+    const cleanupSteps = [
+        () => paintStrokes(mask, maskStrokes),
+        () => fillHoles(mask, { maskStrokes, hasChromaKey: analysis.chromaKeyIndices.length > 0 }),
+        () => removeDetachedComponents(mask, maskStrokes),
+    ];
+    await scheduler.createStage(0.95, 1).runSteps(cleanupSteps.length, (stepIndex) => cleanupSteps[stepIndex]());
     return mask;
 }

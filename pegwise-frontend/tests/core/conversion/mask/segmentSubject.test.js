@@ -51,6 +51,31 @@ describe('without strokes', () => {
         expect(getKeptFraction(await segmentSubject(image))).toBeCloseTo(0.322, 2);
     });
 
+    test('keeps white inside an outline that the image border cuts open', async () => {
+        const image = drawImage((x, y) => (Math.abs(getRadius(x, y - 0.3) - 0.4) < 0.01 ? BLACK : WHITE));
+
+        expect(isKept(await segmentSubject(image), 0.5, 0.9)).toBe(true);
+    });
+
+    test('removes the background between two wide parts that touch the top', async () => {
+        const image = drawImage((x, y) => (Math.abs(getRadius(x, y + 0.3) - 0.3) < 0.1 ? RED : WHITE));
+
+        expect(isKept(await segmentSubject(image), 0.5, 0.1)).toBe(false);
+    });
+
+    test.each([
+        ['removes a large hole that shows a colored background', 0.2, BLUE, false],
+        ['keeps a small detail in the color of the background', 0.04, BLUE, true],
+        ['keeps a large white area on a colored background', 0.2, WHITE, true],
+    ])('%s', async (_, centerRadius, centerColor, isCenterKept) => {
+        const image = drawImage((x, y) => {
+            const subjectColor = getRadius(x, y) < centerRadius ? centerColor : RED;
+            return getRadius(x, y) < 0.35 ? subjectColor : BLUE;
+        });
+
+        expect(isKept(await segmentSubject(image), 0.5, 0.5)).toBe(isCenterKept);
+    });
+
     test('keeps a subject that touches the top and the bottom', async () => {
         const image = drawImage((x) => (Math.abs(x - 0.5) < 0.2 ? BLACK : WHITE));
 
