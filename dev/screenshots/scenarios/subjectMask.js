@@ -5,9 +5,47 @@ const ASTRONAUT_SCENARIO = {
     route: { name: 'GridSetup', params: { projectId: 'project' } },
 };
 
-async function enableBackgroundRemoval({ page, getText, waitForText }) {
-    await page.getByRole('switch', { name: getText('subjectMask.title') }).click();
-    await waitForText('subjectMask.refine');
+function pressSwitch({ page, getText }) {
+    return page.getByRole('switch', { name: getText('subjectMask.title'), disabled: false }).click();
+}
+
+async function enableBackgroundRemoval(app) {
+    await pressSwitch(app);
+    await app.waitForText('subjectMask.refine');
+}
+
+async function openEditor(app) {
+    await enableBackgroundRemoval(app);
+    await app.pressButton('subjectMask.refine');
+}
+
+// Segmentation uses no service, so these two replace a global that it calls, for one call.
+
+async function failNextSegmentation({ page, waitUntilIdle }) {
+    await waitUntilIdle();
+    await page.evaluate(() => {
+        const { log } = Math;
+        Math.log = () => {
+            Math.log = log;
+            throw new Error('Math.log was replaced to fail the segmentation');
+        };
+    });
+}
+
+async function suspendNextSegmentation({ page, waitUntilIdle }) {
+    await waitUntilIdle();
+    await page.evaluate(() => {
+        const { log } = Math;
+        const { setTimeout } = globalThis;
+        Math.log = (value) => {
+            Math.log = log;
+            // The next timer is the one that would resume the segmentation after its time slice.
+            globalThis.setTimeout = () => {
+                globalThis.setTimeout = setTimeout;
+            };
+            return log(value);
+        };
+    });
 }
 
 /** Drags between two points, given as offsets from the center of the canvas in fractions of its shorter side. */
@@ -21,21 +59,55 @@ async function drawStroke({ page, getText }, from, to) {
     await page.mouse.up();
 }
 
+async function drawStrokeOnFlag(app) {
+    await app.page.getByRole('radio', { name: app.getText('subjectMask.modes.remove') }).click();
+    await drawStroke(app, [-0.37, -0.35], [-0.41, 0.03]);
+}
+
 export const scenarios = [
-    { ...ASTRONAUT_SCENARIO, name: 'mask-enabled', runSteps: enableBackgroundRemoval },
+    { name: 'mask-enabled', runSteps: enableBackgroundRemoval },
     {
-        ...ASTRONAUT_SCENARIO,
-        name: 'mask-editor',
+        name: 'mask-progress',
         async runSteps(app) {
-            const { page, getText } = app;
-            await enableBackgroundRemoval(app);
-            await app.pressButton('subjectMask.refine');
-            await page.getByRole('radio', { name: getText('subjectMask.modes.remove') }).click();
-            await drawStroke(app, [-0.37, -0.35], [-0.41, 0.03]);
-            await drawStroke(app, [0.28, -0.1], [0.3, 0.1]);
-            await page.getByRole('radio', { name: getText('subjectMask.modes.keep') }).click();
-            await drawStroke(app, [0.18, 0.31], [0.31, 0.31]);
-            await page.getByRole('button', { name: getText('common.done'), disabled: false }).waitFor();
+            await suspendNextSegmentation(app);
+            await pressSwitch(app);
+            await app.waitForText('subjectMask.progress');
         },
     },
-];
+    {
+        name: 'mask-error',
+        async runSteps(app) {
+            await failNextSegmentation(app);
+            await pressSwitch(app);
+            await app.page.getByText(app.getText('subjectMask.error')).scrollIntoViewIfNeeded();
+        },
+    },
+    {
+        name: 'mask-editor',
+        async runSteps(app) {
+            await openEditor(app);
+            await drawStrokeOnFlag(app);
+            await drawStroke(app, [0.28, -0.1], [0.3, 0.1]);
+            await app.page.getByRole('radio', { name: app.getText('subjectMask.modes.keep') }).click();
+            await drawStroke(app, [0.18, 0.31], [0.31, 0.31]);
+        },
+    },
+    {
+        name: 'mask-editor-progress',
+        async runSteps(app) {
+            await openEditor(app);
+            await suspendNextSegmentation(app);
+            await drawStrokeOnFlag(app);
+            await app.waitForText('subjectMask.progress');
+        },
+    },
+    {
+        name: 'mask-editor-error',
+        async runSteps(app) {
+            await openEditor(app);
+            await failNextSegmentation(app);
+            await drawStrokeOnFlag(app);
+            await app.waitForText('subjectMask.error');
+        },
+    },
+].map((scenario) => ({ ...ASTRONAUT_SCENARIO, ...scenario }));

@@ -13,6 +13,10 @@ const STROKE_ON_BLUE_BLOCK = [
     { x: 230, y: 160 },
     { x: 235, y: 200 },
 ];
+const STROKE_ABOVE_PHOTO = [
+    { x: 100, y: 40 },
+    { x: 200, y: 40 },
+];
 
 async function enableBackgroundRemoval() {
     const getPixel = (x, y) => PIXELS[IMAGE_ROWS[Math.floor(y / 20)][Math.floor(x / 20)]];
@@ -27,11 +31,11 @@ async function enableBackgroundRemoval() {
     return app;
 }
 
-async function drawRemoveStroke() {
+async function drawRemoveStroke(points = STROKE_ON_BLUE_BLOCK) {
     await pressButton('Refine');
     await pressControl('radio', 'Remove');
     await fireLayout({ width: 360, height: 360 });
-    await firePanGesture(STROKE_ON_BLUE_BLOCK);
+    await firePanGesture(points);
 }
 
 /** Saves the grid and returns its rows, with `o` for a bead. */
@@ -62,6 +66,23 @@ test('a Remove stroke takes a whole part out of the pattern', async () => {
     await pressButton('Done');
 
     expect(await saveBeadRows(app)).toEqual(['......', '.oo...', '.oo...', '......']);
+});
+
+test('Back directly after a stroke keeps the stroke', async () => {
+    const app = await enableBackgroundRemoval();
+
+    await drawRemoveStroke();
+    await pressButton('Back');
+
+    expect(await saveBeadRows(app)).toEqual(['......', '.oo...', '.oo...', '......']);
+});
+
+test('a drag beside the photo is not a stroke', async () => {
+    await enableBackgroundRemoval();
+
+    await drawRemoveStroke(STROKE_ABOVE_PHOTO);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
 
 test('Undo reverts a stroke', async () => {

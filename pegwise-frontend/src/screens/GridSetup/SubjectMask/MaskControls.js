@@ -16,7 +16,7 @@ const MODE_OPTIONS = [
     { mode: 'remove', Icon: Eraser, iconColor: colors.primary },
 ];
 
-export default function MaskControls({ draft, onDone }) {
+export default function MaskControls({ draft }) {
     const { getText } = useLocalization();
     const { isLandscape } = useLayout();
     const { task } = draft;
@@ -52,7 +52,7 @@ export default function MaskControls({ draft, onDone }) {
                 )}
             </ScrollView>
             <Footer>
-                <Button label={getText('common.done')} isLoading={task.isPending} onPress={onDone} />
+                <Button label={getText('common.done')} isLoading={draft.isSubmitting} onPress={draft.submitDraft} />
             </Footer>
         </View>
     );

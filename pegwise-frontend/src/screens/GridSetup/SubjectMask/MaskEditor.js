@@ -13,13 +13,12 @@ import MaskCanvas from './MaskCanvas.js';
 import MaskControls from './MaskControls.js';
 import { useMaskDraft } from './useMaskDraft.js';
 
-/** The full-window stroke editor. Every way out calls `onClose({ subjectMask, maskStrokes })`, so no work is lost. */
+/** The full-window stroke editor. Done and Back both call `onClose({ subjectMask, maskStrokes })`, so no work is lost. */
 export default function MaskEditor({ image, subjectMask, maskStrokes, onClose }) {
     const { getText } = useLocalization();
     const { isLandscape } = useLayout();
     const [canvasSize, handleCanvasLayout] = useElementSize();
-    const draft = useMaskDraft(image, { subjectMask, maskStrokes });
-    const closeEditor = () => onClose(draft.result);
+    const draft = useMaskDraft(image, { subjectMask, maskStrokes }, onClose);
     useDisabledBackSwipe();
 
     const canvas = (
@@ -41,9 +40,9 @@ export default function MaskEditor({ image, subjectMask, maskStrokes, onClose })
     );
 
     return (
-        <Overlay onClose={closeEditor}>
+        <Overlay onClose={draft.submitDraft}>
             <Screen
-                title={getText('subjectMask.title')}
+                title={getText('subjectMask.refine')}
                 headerActions={
                     <HeaderButton
                         icon={Undo2}
@@ -52,11 +51,11 @@ export default function MaskEditor({ image, subjectMask, maskStrokes, onClose })
                         onPress={draft.undoStroke}
                     />
                 }
-                onBack={closeEditor}
+                onBack={draft.submitDraft}
             >
                 <View style={[styles.panes, isLandscape && styles.sideBySidePanes]}>
                     {canvas}
-                    <MaskControls draft={draft} onDone={closeEditor} />
+                    <MaskControls draft={draft} />
                 </View>
             </Screen>
         </Overlay>

@@ -2,7 +2,7 @@ import Brush from 'lucide-react-native/icons/brush';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button.js';
-import FieldError from '../../../components/FieldError.js';
+import Notice from '../../../components/Notice.js';
 import ProgressDialog from '../../../components/ProgressDialog.js';
 import SwitchRow from '../../../components/SwitchRow.js';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
@@ -65,7 +65,15 @@ export default function SubjectMaskRow({ image, subjectMask, maskStrokes = NO_ST
                 isDisabled={!image}
                 onChange={(isEnabled) => (isEnabled ? enableMask() : disableMask())}
             />
-            {hasError && <FieldError message={getText('subjectMask.error')} />}
+            {hasError && (
+                <Notice
+                    tone="error"
+                    message={getText('subjectMask.error')}
+                    actionLabel={getText('common.tryAgain')}
+                    onAction={enableMask}
+                    style={styles.action}
+                />
+            )}
             {subjectMask && (
                 <Button
                     label={getText('subjectMask.refine')}
@@ -74,7 +82,7 @@ export default function SubjectMaskRow({ image, subjectMask, maskStrokes = NO_ST
                     isCompact
                     isDisabled={!image}
                     onPress={() => setIsEditorOpen(true)}
-                    style={styles.refineButton}
+                    style={styles.action}
                 />
             )}
             {isPending && (
@@ -88,5 +96,5 @@ export default function SubjectMaskRow({ image, subjectMask, maskStrokes = NO_ST
 }
 
 const styles = StyleSheet.create({
-    refineButton: { marginBottom: spacing.md },
+    action: { marginBottom: spacing.md },
 });

@@ -17,6 +17,11 @@ export function getImagePoint({ x, y }, gridSize) {
     return { x: roundFraction(x / gridSize.width), y: roundFraction(y / gridSize.height) };
 }
 
+/** Returns `false` for a point that `getImagePoint` moved onto the border of the image. */
+export function isInsideImage({ x, y }) {
+    return x > 0 && x < 1 && y > 0 && y < 1;
+}
+
 /** Returns the SVG path through `points`, in grid units. The first point repeats, so that a tap draws a dot. */
 export function formatStrokePath(points, gridSize) {
     const coordinates = [points[0], ...points].map(({ x, y }) => `${x * gridSize.width} ${y * gridSize.height}`);

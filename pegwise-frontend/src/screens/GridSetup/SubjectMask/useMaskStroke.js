@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { formatStrokePath, getImagePoint, GRID_LENGTH } from './strokeGeometry.js';
+import { formatStrokePath, getImagePoint, GRID_LENGTH, isInsideImage } from './strokeGeometry.js';
 
 // In points on the screen, so zooming in gives a finer brush.
 const BRUSH_RADIUS = 9;
@@ -32,7 +32,9 @@ function createMaskStrokeTracker({ gridSize, transform, activePath, activeWidth,
         },
 
         finishStroke() {
-            onStroke({ radius, points });
+            if (points.some(isInsideImage)) {
+                onStroke({ radius, points });
+            }
             cancelStroke();
         },
     };
