@@ -68,7 +68,7 @@ export const scenarios = [
     },
     {
         name: 'build-board-first-row',
-        createSeed: createProjectSeed({ brandId: 'perler' }),
+        createSeed: createProjectSeed({ brandId: 'perler-midi' }),
         route: BOARD_ROUTE,
     },
     {

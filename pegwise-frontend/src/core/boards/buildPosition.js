@@ -9,7 +9,7 @@ import { findSelectedRows } from './boardRows.js';
  * `rowIndex` is `null` while the row guide is off.
  */
 
-// Stands in for a `buildPosition` of `null`, so that a build starts with the row guide on.
+// Replaces a `buildPosition` of `null`, so that a build starts with the row guide on.
 const INITIAL_POSITION = { boardIndex: null, colorCode: null, rowIndex: 0 };
 
 /** Returns the colors of a board with their counts, most used first. Marking does not change the order. */

@@ -14,14 +14,25 @@ function addBoardToTotals(buildProgress, boardIndex, sign) {
     }
 }
 
+// With up to 360,000 boards, local sums are several times faster on Hermes than a call of `addBoardToTotals` for each.
 function countBuildProgress(project) {
-    const totals = { beadCount: 0, markedCount: 0, usedBoardCount: 0, finishedBoardCount: 0 };
-    const buildProgress = { ...totals, ...countBoardProgress(project) };
-    const boardCount = buildProgress.beadCounts.length;
+    const { beadCounts, markedCounts } = countBoardProgress(project);
+    const boardCount = beadCounts.length;
+    let beadCount = 0;
+    let markedCount = 0;
+    let usedBoardCount = 0;
+    let finishedBoardCount = 0;
     for (let boardIndex = 0; boardIndex < boardCount; boardIndex++) {
-        addBoardToTotals(buildProgress, boardIndex, 1);
+        const boardBeadCount = beadCounts[boardIndex];
+        if (boardBeadCount > 0) {
+            const boardMarkedCount = markedCounts[boardIndex];
+            beadCount += boardBeadCount;
+            markedCount += boardMarkedCount;
+            usedBoardCount++;
+            finishedBoardCount += boardMarkedCount === boardBeadCount ? 1 : 0;
+        }
     }
-    return buildProgress;
+    return { beadCount, markedCount, usedBoardCount, finishedBoardCount, beadCounts, markedCounts };
 }
 
 function countCellChange(buildProgress, layout, { indices, fromCells, toCells, fromMarks, toMarks }) {

@@ -11,10 +11,10 @@ import { useBuildProgress } from '../../hooks/useBuildProgress.js';
 import { useFontScale } from '../../hooks/useFontScale.js';
 import { useLayout } from '../../hooks/useLayout.js';
 
-// The icon and the longest word. With less room, as with large text, the button wraps to its own line.
+// The icon and the longest word. With less width, as with large text, the button wraps to its own line.
 const MIN_WIDTH = 140;
 
-/** The next step: complete the selection, open the next board, or finish the piece. */
+/** The next step: complete the selection, open the next board, or finish the project. */
 export default function MainActionButton({ boardState, marking, onFinish }) {
     const { getText } = useLocalization();
     const { isNarrow, isTwoPane } = useLayout();
@@ -55,5 +55,6 @@ export default function MainActionButton({ boardState, marking, onFinish }) {
 }
 
 const styles = StyleSheet.create({
-    button: { flexGrow: 1 },
+    // Takes the spare width of a line that it shares with the marking switch.
+    button: { flexGrow: 100 },
 });

@@ -23,6 +23,8 @@ export default function MarkingSwitch({ isMarking, backgroundColor, onToggle }) 
 
 const styles = StyleSheet.create({
     switch: {
+        flexGrow: 1,
+        justifyContent: 'space-between',
         minHeight: sizes.touchTarget,
         flexDirection: 'row',
         alignItems: 'center',

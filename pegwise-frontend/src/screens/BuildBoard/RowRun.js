@@ -15,7 +15,8 @@ export default function RowRun({ color, length, isMarked, hasCode }) {
             </Text>
         );
     }
-    const codeText = length > 1 ? `${color.label} ×${length}` : color.label;
+    // A label of only digits always gets its count, because without it the label looks like a count.
+    const codeText = length > 1 || /^\d+$/.test(color.label) ? `${color.label} ×${length}` : color.label;
     return (
         <View style={[styles.chip, { backgroundColor: color.hex }, isMarked && styles.markedChip]}>
             <Text

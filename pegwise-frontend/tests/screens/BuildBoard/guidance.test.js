@@ -11,6 +11,11 @@ function readRowGuide() {
         .map(({ children }) => children.join(''));
 }
 
+function renderPerlerBead() {
+    const palette = getBrandColors('perler-midi').filter(({ code }) => code === '80-19001');
+    return renderBoardView({ projectFields: { rows: ['1'], brandId: 'perler-midi', palette } });
+}
+
 test('the legend counts what is left on this board', async () => {
     const { canvas } = await renderBoardView();
 
@@ -20,8 +25,7 @@ test('the legend counts what is left on this board', async () => {
 });
 
 test('a legend card shows the name and the cell label of a named color', async () => {
-    const palette = getBrandColors('perler').filter(({ code }) => code === '80-19001');
-    await renderBoardView({ projectFields: { rows: ['1'], brandId: 'perler', palette } });
+    await renderPerlerBead();
 
     expect(screen.getByRole('radio', { name: '80-19001, 1 left' })).toHaveTextContent('01White1 left');
 });
@@ -39,6 +43,12 @@ test('a new build shows the runs and the pegs to skip of its first row', async (
     await renderBoardView();
 
     expect(readRowGuide()).toEqual(['Row 1', 'skip 1', 'A10 ×2', 'H7']);
+});
+
+test('the row guide adds a count to a single bead with a numeric label', async () => {
+    await renderPerlerBead();
+
+    expect(readRowGuide()).toEqual(['Row 1', '01 ×1']);
 });
 
 test('the row guide steps over a row without the isolated color', async () => {
