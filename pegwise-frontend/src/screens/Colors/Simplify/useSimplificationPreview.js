@@ -32,10 +32,7 @@ export function useSimplificationPreview({ project, options, canRegenerate }) {
     const coarseTask = useAsyncTask(hasCoarseStage ? computeCoarsePattern : null);
     const task = useAsyncTask(coarseTask.isPending ? null : computePreview);
 
-    const coarsePattern = hasCoarseStage && task.isPending ? coarseTask.value : null;
-    return {
-        ...task,
-        isPending: coarseTask.isPending || task.isPending,
-        visiblePattern: coarsePattern ?? task.value?.pattern ?? project,
-    };
+    const isPending = coarseTask.isPending || task.isPending;
+    const coarsePattern = hasCoarseStage && isPending ? coarseTask.value : null;
+    return { ...task, isPending, visiblePattern: coarsePattern ?? task.value?.pattern ?? project };
 }
