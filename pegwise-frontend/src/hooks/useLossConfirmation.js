@@ -4,13 +4,17 @@ import { countProgress } from '../core/boards/countProgress.js';
 
 /**
  * Returns `confirmLosses(project, { hasNewCrop, isCartoonReplaced })`, which lists what regenerating the pattern would
- * lose and resolves to the user's answer. When nothing is lost, it resolves to `true` without a dialog.
+ * lose and resolves to the user's answer. When nothing is lost, it resolves to `true` without a dialog. The options
+ * `title` and `confirmLabel` replace the dialog's own.
  */
 export function useLossConfirmation() {
     const { getText } = useLocalization();
     const { confirmAction } = useDialog();
 
-    return async function confirmLosses(project, { hasNewCrop = false, isCartoonReplaced = false } = {}) {
+    return async function confirmLosses(
+        project,
+        { hasNewCrop = false, isCartoonReplaced = false, ...dialogTexts } = {},
+    ) {
         const { markedCount } = countProgress(project);
         const lossIds = [
             project.hasManualEdits && 'edits',
@@ -27,6 +31,7 @@ export function useLossConfirmation() {
             title: getText('gridSetup.remakeTitle'),
             message: [getText('gridSetup.remakeMessage'), ...lossLines].join('\n'),
             confirmLabel: getText('gridSetup.remake'),
+            ...dialogTexts,
         });
     };
 }

@@ -1,7 +1,8 @@
 import TaskProgress from '../../components/TaskProgress.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { isLargeGrid } from '../../core/conversion/coarsePattern.js';
 import GridPreview from './GridPreview.js';
-import { isLargeGrid, PRESET_SIZES } from './gridSizes.js';
+import { PRESET_SIZES } from './gridSizes.js';
 
 /** `conversion` comes from `useConversionDraft`, and `preview` from `usePreviewPatterns`. */
 export default function ConversionPreview({ conversion, preview, board, beadCount }) {

@@ -4,8 +4,8 @@ import OptionGrid from '../../components/OptionGrid.js';
 import PatternThumbnail from '../../components/PatternThumbnail.js';
 import Text from '../../components/Text.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { isLargeGrid } from '../../core/conversion/coarsePattern.js';
 import { colors, radii, spacing } from '../../styles/tokens.js';
-import { isLargeGrid } from './gridSizes.js';
 import { STYLE_PRESET_IDS } from './usePreviewPatterns.js';
 
 const THUMBNAIL_HEIGHT = 68;

@@ -4,9 +4,6 @@ import { clampNumber } from '../../core/math/clampNumber.js';
 /** The side of each square preset: one, four and nine midi boards. */
 export const PRESET_SIZES = { small: 29, medium: 58, large: 87 };
 
-// A larger grid gets a coarse preview first.
-const MAX_SMALL_CELL_COUNT = 120 * 120;
-
 /** Returns the largest grid for `image` that fits in `presetSize` x `presetSize`, and so on the preset's boards. */
 export function getPresetGridSize(presetSize, fitMode, image) {
     if (fitMode !== 'proportion') {
@@ -15,14 +12,4 @@ export function getPresetGridSize(presetSize, fitMode, image) {
     // From this width, the proportional height rounds to more than `presetSize`.
     const overflowWidth = Math.ceil(((presetSize + 0.5) * image.width) / image.height);
     return getGridSize({ widthCells: clampNumber(overflowWidth - 1, 1, presetSize), fitMode }, image);
-}
-
-export function isLargeGrid({ widthCells, heightCells }) {
-    return widthCells * heightCells > MAX_SMALL_CELL_COUNT;
-}
-
-/** Returns a grid of the same shape that converts quickly. A small grid is returned as it is. */
-export function getCoarseGridSize({ widthCells, heightCells }) {
-    const scale = isLargeGrid({ widthCells, heightCells }) ? PRESET_SIZES.large / Math.max(widthCells, heightCells) : 1;
-    return { widthCells: Math.round(widthCells * scale), heightCells: Math.round(heightCells * scale) };
 }

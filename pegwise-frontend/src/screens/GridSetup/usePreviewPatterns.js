@@ -1,14 +1,10 @@
 import { useCallback } from 'react';
+import { generateCoarsePattern, isLargeGrid } from '../../core/conversion/coarsePattern.js';
 import { generateProjectPattern } from '../../core/conversion/generateProjectPattern.js';
 import { applyPreset, PRESET_IDS } from '../../core/conversion/presets.js';
 import { useAsyncTask } from '../../hooks/useAsyncTask.js';
-import { getCoarseGridSize, isLargeGrid } from './gridSizes.js';
 
 export const STYLE_PRESET_IDS = [PRESET_IDS.trueToPhoto, PRESET_IDS.easyToBuild, PRESET_IDS.flatArtwork];
-
-function generateCoarsePattern(image, draft, signal) {
-    return generateProjectPattern(image, { ...draft, ...getCoarseGridSize(draft) }, { signal });
-}
 
 async function generatePresetPatterns(image, draft, signal) {
     const patternsByPresetId = {};
