@@ -1,4 +1,7 @@
+import { availableParallelism } from 'node:os';
+
 const TESTS_DIRECTORY = '<rootDir>/pegwise-frontend/tests';
+const MAX_WORKER_COUNT = 6;
 
 // Name prefixes of the packages that publish JSX or ES modules only.
 const TRANSFORMED_PACKAGE_PREFIXES = [
@@ -36,6 +39,9 @@ function createPlatformProject(platform) {
 
 export default {
     testTimeout: 60_000,
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+    // Skia's test environment has no teardown, so a worker grows with each test file until it is restarted.
+    workerIdleMemoryLimit: '700MB',
     projects: [
         // src/core imports no platform module, so its tests run once.
         { displayName: 'core', testMatch: [`${TESTS_DIRECTORY}/core/**/*.test.js`], transformIgnorePatterns },
