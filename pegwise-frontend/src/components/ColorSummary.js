@@ -39,7 +39,7 @@ export default function ColorSummary({ color, detail }) {
                     {color.code}
                 </Text>
                 {description ? (
-                    <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                    <Text variant="label" numberOfLines={2}>
                         {description}
                     </Text>
                 ) : null}

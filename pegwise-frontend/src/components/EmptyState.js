@@ -11,10 +11,9 @@ const TONES = {
     error: { ringColor: colors.errorTint, iconColor: colors.error },
 };
 
-/** Fills its parent with `icon` in a bead (or `illustration`), an explanation and the next step. */
+/** Fills its parent with `icon` in a bead, an explanation and the next step. */
 export default function EmptyState({
     icon: Icon,
-    illustration,
     tone = 'accent',
     title,
     message,
@@ -33,7 +32,6 @@ export default function EmptyState({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.container}
         >
-            {illustration}
             {Icon && (
                 <View style={[styles.ring, ringStyle]}>
                     <Icon size={ICON_SIZE} color={iconColor} />

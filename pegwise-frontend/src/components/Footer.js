@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowInsets } from '../contexts/OverlayContext.js';
 import { useLayout } from '../hooks/useLayout.js';
 import { colors, sizes, spacing } from '../styles/tokens.js';
 
@@ -7,10 +8,12 @@ import { colors, sizes, spacing } from '../styles/tokens.js';
 export default function Footer({ children }) {
     const insets = useSafeAreaInsets();
     const { isCompactHeight } = useLayout();
+    const { right } = useWindowInsets();
     const padding = isCompactHeight ? spacing.sm : spacing.md;
+    const insetStyle = { marginRight: -right, paddingRight: right, paddingBottom: Math.max(insets.bottom, padding) };
 
     return (
-        <View style={[styles.footer, { paddingTop: padding, paddingBottom: Math.max(insets.bottom, padding) }]}>
+        <View style={[styles.footer, { paddingTop: padding }, insetStyle]}>
             <View style={styles.content}>{children}</View>
         </View>
     );

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useLocalization } from '../contexts/LocalizationContext.js';
-import { colors, opacities, radii, sizes, spacing } from '../styles/tokens.js';
+import { colors, radii, sizes, spacing } from '../styles/tokens.js';
 import BottomSheet from './BottomSheet.js';
 import Button from './Button.js';
 import Text from './Text.js';
@@ -56,15 +56,7 @@ function WheelSheet({ label, options, value, onChange, onClose }) {
  * Shows the selected one of `options` (`[{ value, label }]`) and opens the platform's picker. On iOS, that is a wheel
  * in a sheet. On Android, the picker lies transparent over the field and opens its own dialog.
  */
-export default function PickerField({
-    label,
-    options,
-    value,
-    onChange,
-    isLabelHidden = false,
-    isDisabled = false,
-    style,
-}) {
+export default function PickerField({ label, options, value, onChange, isLabelHidden = false, style }) {
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const valueLabel = options.find((option) => option.value === value)?.label;
     const pickerProps = { label, options, value, onChange: (nextValue) => nextValue !== value && onChange(nextValue) };
@@ -77,7 +69,7 @@ export default function PickerField({
                         {label}
                     </Text>
                 )}
-                <Text isBold numberOfLines={1}>
+                <Text isBold numberOfLines={2}>
                     {valueLabel}
                 </Text>
             </View>
@@ -92,7 +84,6 @@ export default function PickerField({
             <Touchable
                 aria-label={label}
                 aria-valuetext={valueLabel}
-                isDisabled={isDisabled}
                 onPress={() => setIsSheetOpen(true)}
                 style={style}
             >
@@ -102,9 +93,9 @@ export default function PickerField({
         );
     }
     return (
-        <View style={[isDisabled && styles.disabled, style]}>
+        <View style={style}>
             {content}
-            <OptionPicker {...pickerProps} enabled={!isDisabled} style={styles.transparentPicker} />
+            <OptionPicker {...pickerProps} style={styles.transparentPicker} />
         </View>
     );
 }
@@ -122,7 +113,6 @@ const styles = StyleSheet.create({
         backgroundColor: colors.background,
     },
     texts: { flexGrow: 1, flexShrink: 1 },
-    disabled: { opacity: opacities.disabled },
     // TalkBack skips a view whose opacity is 0.
     transparentPicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0.002 },
     wheelItem: { color: colors.textPrimary },

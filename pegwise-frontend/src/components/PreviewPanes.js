@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowInsets } from '../contexts/OverlayContext.js';
 import { useLayout } from '../hooks/useLayout.js';
 import { colors, spacing } from '../styles/tokens.js';
 
@@ -7,11 +8,16 @@ import { colors, spacing } from '../styles/tokens.js';
 export default function PreviewPanes({ preview, children }) {
     const { isTwoPane, sidePaneWidth } = useLayout();
     const insets = useSafeAreaInsets();
-    const paddingBottom = Math.max(insets.bottom, spacing.lg);
+    const { left } = useWindowInsets();
+    const insetStyle = {
+        marginLeft: -left,
+        paddingLeft: left + spacing.lg,
+        paddingBottom: Math.max(insets.bottom, spacing.lg),
+    };
 
     return (
         <View style={styles.panes}>
-            {isTwoPane && <View style={[styles.previewPane, { paddingBottom }]}>{preview}</View>}
+            {isTwoPane && <View style={[styles.previewPane, insetStyle]}>{preview}</View>}
             <View style={isTwoPane ? { width: sidePaneWidth } : styles.fill}>{children}</View>
         </View>
     );

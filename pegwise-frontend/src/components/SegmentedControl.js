@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../hooks/useFontScale.js';
 import { colors, radii, shadows, sizes, spacing } from '../styles/tokens.js';
 import Text from './Text.js';
 import Touchable from './Touchable.js';
@@ -6,9 +7,12 @@ import Touchable from './Touchable.js';
 const SEGMENT_INSET = 3;
 
 /** `options` is `[{ value, label }]`, and `label` names the group for screen readers. */
-export default function SegmentedControl({ options, value, onChange, label, isDisabled = false, style }) {
+export default function SegmentedControl({ options, value, onChange, label, style }) {
+    // With large text, a segment moves to the next line instead of breaking inside a word.
+    const flexWrap = useFontScale() > 1 ? 'wrap' : 'nowrap';
+
     return (
-        <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+        <View role="radiogroup" aria-label={label} style={[styles.track, { flexWrap }, style]}>
             {options.map((option) => {
                 const isSelected = option.value === value;
                 return (
@@ -16,7 +20,6 @@ export default function SegmentedControl({ options, value, onChange, label, isDi
                         key={option.value}
                         role="radio"
                         aria-checked={isSelected}
-                        isDisabled={isDisabled}
                         onPress={() => onChange(option.value)}
                         style={styles.touchTarget}
                     >

@@ -37,13 +37,14 @@ function SessionProvider({ session, children }) {
 
 function ProjectLoader({ projectId, onRetry, children }) {
     const { getText } = useLocalization();
+    const { findSummary } = useProjects();
     const { session, error } = useProjectSession(projectId);
 
     if (session) {
         return <SessionProvider session={session}>{children}</SessionProvider>;
     }
     return (
-        <Screen>
+        <Screen title={findSummary(projectId)?.name || getText('common.appName')}>
             {error ? (
                 <ErrorState
                     title={getText('projects.openFailed.title')}

@@ -1,8 +1,8 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useProjects } from '../contexts/ProjectsContext.js';
 import { useWallet } from '../contexts/WalletContext.js';
 import { canAddProject } from '../core/project/projectLimit.js';
+import { useDeferredRequest } from './useDeferredRequest.js';
 
 /**
  * Returns `runWithinProjectLimit(action)`, through which a screen creates, imports or duplicates a project. At the
@@ -12,28 +12,14 @@ export function useProjectLimit() {
     const navigation = useNavigation();
     const { getSummaries } = useProjects();
     const { isUnlimited } = useWallet();
-    const blockedActionRef = useRef(null);
-
-    const isWithinLimit = useCallback(
-        () => canAddProject({ summaries: getSummaries(), isUnlimited }),
-        [getSummaries, isUnlimited],
-    );
-
-    useFocusEffect(
-        useCallback(() => {
-            const blockedAction = blockedActionRef.current;
-            blockedActionRef.current = null;
-            if (blockedAction && isWithinLimit()) {
-                blockedAction();
-            }
-        }, [isWithinLimit]),
-    );
+    const isWithinLimit = () => canAddProject({ summaries: getSummaries(), isUnlimited });
+    const deferUntilFocus = useDeferredRequest((blockedAction) => isWithinLimit() && blockedAction());
 
     async function runWithinProjectLimit(action) {
         if (isWithinLimit()) {
             await action();
         } else {
-            blockedActionRef.current = action;
+            deferUntilFocus(action);
             navigation.navigate('Store', { isAtProjectLimit: true });
         }
     }

@@ -3,8 +3,6 @@ import { Platform } from 'react-native';
 import { renderColorsScreen } from '../screens/Colors/renderColorsScreen.js';
 import { pressButton, pressHardwareBack } from '../support/interactions.js';
 
-const describeOnAndroid = Platform.OS === 'android' ? describe : describe.skip;
-
 async function openTwoSheets() {
     const app = await renderColorsScreen();
     await pressButton(/^A10/);
@@ -33,8 +31,8 @@ test('an overlay dismisses the snackbar that would cover its buttons', async () 
     expect(screen.queryByText('Removed A10')).not.toBeOnTheScreen();
 });
 
-describeOnAndroid('the back button', () => {
-    test('closes the top overlay first', async () => {
+if (Platform.OS === 'android') {
+    test('the back button closes the top overlay first', async () => {
         await openTwoSheets();
 
         await pressHardwareBack();
@@ -42,7 +40,7 @@ describeOnAndroid('the back button', () => {
         expect(listHeadings()).toEqual(['Replace A10', 'Similar colors']);
     });
 
-    test('leaves the screen once no overlay is open', async () => {
+    test('the back button leaves the screen once no overlay is open', async () => {
         const { getCurrentRoute } = await openTwoSheets();
         await pressHardwareBack();
         await pressHardwareBack();
@@ -51,4 +49,4 @@ describeOnAndroid('the back button', () => {
 
         expect(getCurrentRoute().name).toBe('Projects');
     });
-});
+}

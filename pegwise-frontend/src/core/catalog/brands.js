@@ -62,7 +62,7 @@ export const BRANDS = [
         codePrefix: ARTKAL_CODE_PREFIX,
     },
     { id: 'nabbi', names: { en: 'Nabbi', 'zh-Hans': 'Nabbi' }, paletteRows: NABBI_PALETTE },
-    { id: 'mard', names: { en: 'MARD', 'zh-Hans': 'MARD 马尔德' }, paletteRows: MARD_PALETTE },
+    { id: 'mard', names: { en: 'MARD', 'zh-Hans': 'MARD' }, paletteRows: MARD_PALETTE },
     { id: 'coco', names: { en: 'COCO', 'zh-Hans': 'COCO 可可' }, paletteRows: COCO_PALETTE },
     { id: 'manman', names: { en: 'Manman', 'zh-Hans': '漫漫' }, paletteRows: MANMAN_PALETTE },
     { id: 'panpan', names: { en: 'Panpan', 'zh-Hans': '盼盼' }, paletteRows: PANPAN_PALETTE },

@@ -6,6 +6,7 @@ import PatternPreview from '../../components/PatternPreview.js';
 import PreviewPanes from '../../components/PreviewPanes.js';
 import ProgressDialog from '../../components/ProgressDialog.js';
 import ProjectScreen from '../../components/ProjectScreen.js';
+import { useInventory } from '../../contexts/InventoryContext.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { replaceColors } from '../../core/editing/replaceColors.js';
@@ -24,6 +25,8 @@ export default function ColorsScreen() {
     const { getText } = useLocalization();
     const { project, session } = useOpenProject();
     const materials = useMaterials(project);
+    // Without an inventory of the brand, every color is short, which needs no warning.
+    const hasInventory = Object.keys(useInventory().getOwnedCounts(project.brandId)).length > 0;
     const showUndoSnackbar = useUndoSnackbar();
     const applyPattern = usePatternReplacement();
     const { matching, changeBrand, changeKit, matchOwnedColors } = usePaletteChange(applyPattern);
@@ -45,14 +48,14 @@ export default function ColorsScreen() {
                     </Card>
                 }
             >
-                <MaterialList materials={materials} onSelectCode={setSelectedCode}>
+                <MaterialList materials={materials} hasInventory={hasInventory} onSelectCode={setSelectedCode}>
                     <PaletteCard
                         hasBeads={materials.length > 0}
                         onChangeBrand={changeBrand}
                         onChangeKit={changeKit}
                         onSimplify={applyPattern}
                     />
-                    <ShortageNotice materials={materials} />
+                    <ShortageNotice materials={materials} hasInventory={hasInventory} />
                     {materials.length > 0 && (
                         <StockCard
                             materials={materials}

@@ -35,7 +35,7 @@ function EmptyPatternState() {
 }
 
 /** The sortable list of the pattern's colors, which scrolls together with `children` above it. */
-export default function MaterialList({ materials, onSelectCode, children }) {
+export default function MaterialList({ materials, hasInventory, onSelectCode, children }) {
     const { getText } = useLocalization();
     const { setOwnedCount } = useInventory();
     const [sortKey, setSortKey] = useState('count');
@@ -68,7 +68,12 @@ export default function MaterialList({ materials, onSelectCode, children }) {
             items={sortedMaterials}
             getItemKey={({ color }) => `${color.brandId}/${color.code}`}
             renderRow={(material) => (
-                <MaterialRow {...material} onSelectCode={onSelectCode} onChangeOwnedCount={setOwnedCount} />
+                <MaterialRow
+                    {...material}
+                    hasInventory={hasInventory}
+                    onSelectCode={onSelectCode}
+                    onChangeOwnedCount={setOwnedCount}
+                />
             )}
             header={children}
             cardHeader={materials.length > 0 && cardHeader}

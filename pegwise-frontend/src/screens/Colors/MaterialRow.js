@@ -8,7 +8,7 @@ import Touchable from '../../components/Touchable.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { colors, sizes, spacing } from '../../styles/tokens.js';
 
-function MaterialRow({ color, beadCount, ownedCount, shortageCount, onSelectCode, onChangeOwnedCount }) {
+function MaterialRow({ color, beadCount, ownedCount, shortageCount, hasInventory, onSelectCode, onChangeOwnedCount }) {
     const { getText } = useLocalization();
 
     return (
@@ -22,7 +22,11 @@ function MaterialRow({ color, beadCount, ownedCount, shortageCount, onSelectCode
                     <ColorSummary color={color} detail={getText('common.beadCount', { count: beadCount })} />
                 </View>
                 {shortageCount > 0 ? (
-                    <Badge label={getText('colors.shortage', { shortageCount })} tone="warning" isSmall />
+                    <Badge
+                        label={getText('colors.shortage', { shortageCount })}
+                        tone={hasInventory ? 'warning' : 'neutral'}
+                        isSmall
+                    />
                 ) : (
                     <View role="img" aria-label={getText('colors.inStock')} style={styles.check}>
                         <Check size={sizes.icon} color={colors.success} />

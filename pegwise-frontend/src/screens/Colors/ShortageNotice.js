@@ -5,7 +5,7 @@ import { useLocalization } from '../../contexts/LocalizationContext.js';
 import ShoppingListSheet from './ShoppingListSheet.js';
 
 /** Counts the colors that are short, and opens the shopping list. */
-export default function ShortageNotice({ materials }) {
+export default function ShortageNotice({ materials, hasInventory }) {
     const { getText } = useLocalization();
     const [isListOpen, setIsListOpen] = useState(false);
     const shortColorCount = materials.filter(({ shortageCount }) => shortageCount > 0).length;
@@ -17,8 +17,10 @@ export default function ShortageNotice({ materials }) {
         <>
             <Notice
                 icon={ShoppingBasket}
-                tone="warning"
-                message={getText('colors.shortColorCount', { count: shortColorCount })}
+                tone={hasInventory ? 'warning' : 'info'}
+                message={getText(hasInventory ? 'colors.shortColorCount' : 'colors.neededColorCount', {
+                    count: shortColorCount,
+                })}
                 actionLabel={getText('shoppingList.title')}
                 onAction={() => setIsListOpen(true)}
             />

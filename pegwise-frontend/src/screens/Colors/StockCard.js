@@ -9,6 +9,7 @@ import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { getBrand } from '../../core/catalog/brands.js';
 import { getOwnedColors } from '../../core/inventory/getOwnedColors.js';
+import { useDeferredRequest } from '../../hooks/useDeferredRequest.js';
 import FixShortagesSheet from './FixShortagesSheet.js';
 
 /** The two ways to fit the pattern to the user's stock: "Use only beads I own" and "Fix shortages". */
@@ -25,6 +26,7 @@ export default function StockCard({ materials, onMatchOwnedColors, onMatchKit, o
     const isOwnedOnly = Boolean(conversionOptions.ownedCodes);
     const hasStockChanged =
         isOwnedOnly && conversionOptions.ownedCodes.join() !== ownedColors.map(({ code }) => code).join();
+    const deferUntilFocus = useDeferredRequest(() => hasStock && onMatchOwnedColors());
 
     async function offerInventory() {
         const isConfirmed = await confirmAction({
@@ -33,6 +35,7 @@ export default function StockCard({ materials, onMatchOwnedColors, onMatchKit, o
             confirmLabel: getText('colors.noStock.confirm'),
         });
         if (isConfirmed) {
+            deferUntilFocus();
             navigation.navigate('Inventory', { brandId });
         }
     }
@@ -64,11 +67,11 @@ export default function StockCard({ materials, onMatchOwnedColors, onMatchKit, o
                         onPress={onMatchOwnedColors}
                     />
                 )}
-                {hasShortage && (
+                {hasStock && hasShortage && (
                     <ListRow
                         title={getText('fixShortages.title')}
                         isCompact
-                        onPress={hasStock ? () => setIsFixingShortages(true) : offerInventory}
+                        onPress={() => setIsFixingShortages(true)}
                     />
                 )}
             </ListCard>

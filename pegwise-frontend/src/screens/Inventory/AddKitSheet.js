@@ -11,7 +11,7 @@ import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useSettings } from '../../contexts/SettingsContext.js';
 import { useSnackbar } from '../../contexts/SnackbarContext.js';
 import { getBrand } from '../../core/catalog/brands.js';
-import { ALL_COLORS_KIT_ID, getKit } from '../../core/catalog/kits.js';
+import { getKit, getKits } from '../../core/catalog/kits.js';
 import { getKitDeltas, negateCountDeltas } from '../../core/inventory/ownedCounts.js';
 import { BAG_SIZE_RANGE } from '../../core/project/limits.js';
 import { parseNumberInput } from '../../utilities/parseNumberInput.js';
@@ -22,7 +22,8 @@ export default function AddKitSheet({ brandId, onAdd, onClose }) {
     const { settings } = useSettings();
     const { getOwnedCounts, addOwnedCounts } = useInventory();
     const { showSnackbar } = useSnackbar();
-    const [kitId, setKitId] = useState(ALL_COLORS_KIT_ID);
+    const [allColorsKit, firstRetailKit] = getKits(brandId);
+    const [kitId, setKitId] = useState((firstRetailKit ?? allColorsKit).id);
     const [quantityText, setQuantityText] = useState(String(settings.bagSize));
     const quantity = parseNumberInput(quantityText, BAG_SIZE_RANGE);
     const { codes } = getKit({ brandId, kitId });

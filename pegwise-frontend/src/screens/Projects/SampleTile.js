@@ -3,6 +3,7 @@ import MenuCard from '../../components/MenuCard.js';
 import PatternThumbnail from '../../components/PatternThumbnail.js';
 import ProjectThumbnail from '../../components/ProjectThumbnail.js';
 import Text from '../../components/Text.js';
+import { useFontScale } from '../../hooks/useFontScale.js';
 import { useSampleCard } from '../../hooks/useSampleCard.js';
 import { spacing } from '../../styles/tokens.js';
 
@@ -11,10 +12,11 @@ const PICTURE_SIZE = 68;
 
 export default function SampleTile({ design, actions }) {
     const { summary, cardProps } = useSampleCard(design, actions);
+    const width = TILE_WIDTH * useFontScale();
     const pictureProps = { view: 'flat', hasPegs: false, style: styles.picture };
 
     return (
-        <MenuCard width={TILE_WIDTH} style={styles.tile} {...cardProps}>
+        <MenuCard width={width} style={styles.tile} {...cardProps}>
             {summary ? (
                 <ProjectThumbnail summary={summary} {...pictureProps} />
             ) : (

@@ -4,8 +4,8 @@ import { createAutosave } from './createAutosave.js';
 import { summarizeProject } from './projectSummary.js';
 
 /**
- * Returns the pool of open projects. All users of a project share one session and one autosave. A project leaves the
- * pool when it has no users and no unsaved changes, so the work that a full disk rejected outlives its screen.
+ * Returns the pool of open projects, each with one reference-counted session and one autosave. An entry is removed when
+ * it has no references and no unsaved changes, so a failed save can be retried after its screen unmounts.
  */
 export function createSessionPool({ repository, index }) {
     const entries = new Map();

@@ -82,6 +82,7 @@ export async function loadProjectLibrary(fileStore, { onProgress } = {}) {
     return {
         ...sessionPool,
         getSummaries: index.getSummaries,
+        findSummary: index.findSummary,
         subscribeToSummaries: index.subscribe,
         getProjectImageUri,
         addProject,

@@ -118,3 +118,11 @@ test('the project menu renames the project', async () => {
 
     expect((await loadProject()).name).toBe('Winter fox');
 });
+
+test('a tap on the preview opens the pattern in Compare', async () => {
+    const { getCurrentRoute } = await renderColorsScreen();
+
+    await pressButton('Enlarge the pattern');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'Compare', params: { imageKind: 'pattern' } });
+});

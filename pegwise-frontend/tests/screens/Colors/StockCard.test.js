@@ -23,6 +23,17 @@ describe('"Use only beads I own"', () => {
         expect(getCurrentRoute()).toMatchObject({ name: 'Inventory', params: { brandId: 'mard' } });
     });
 
+    test('applies on return from the inventory', async () => {
+        await renderColorsScreen();
+        fireEvent.press(screen.getByRole('switch', { name: 'Use only beads I own' }));
+        await pressButton('Add beads');
+        fireEvent.changeText(await screen.findByLabelText('A1 owned'), '100');
+
+        await pressButton('Back');
+
+        expect(await screen.findByText('Matched to the beads you own')).toBeOnTheScreen();
+    });
+
     test('offers to match again after the stock has changed', async () => {
         await renderColorsScreen({ conversionOptions: { ownedCodes: ['A10', 'H7'] } }, { inventory });
 
@@ -58,6 +69,12 @@ describe('"Fix shortages"', () => {
         await pressButton('Replace 1 color');
 
         expect(listCellCodes(await loadProject())).toEqual(['A10', 'H16']);
+    });
+
+    test('is not offered when nothing is in stock', async () => {
+        await renderColorsScreen();
+
+        expect(screen.queryByText('Fix shortages')).not.toBeOnTheScreen();
     });
 
     test('says when no owned color is close', async () => {
