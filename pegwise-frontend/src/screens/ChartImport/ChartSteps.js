@@ -5,6 +5,7 @@ import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { SOURCE_IMAGE_LIMITS } from '../../core/image/imageLimits.js';
 import { useDecodedImage } from '../../hooks/useDecodedImage.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
+import { useSkiaImage } from '../../hooks/useSkiaImage.js';
 import AlignStep from './Align/AlignStep.js';
 import { useChartGrid } from './Align/useChartGrid.js';
 import ReviewStep from './Review/ReviewStep.js';
@@ -13,10 +14,12 @@ import { useChartPattern } from './Review/useChartPattern.js';
 /** The two steps for one chart. Their state lives here, so that going back and forth loses nothing. */
 export default function ChartSteps({ imageFile, onBack }) {
     const { getText } = useLocalization();
-    const decoding = useDecodedImage(imageFile.uri, SOURCE_IMAGE_LIMITS.maxDimension);
-    const gridEditor = useChartGrid(decoding.image);
+    const { image, ...decoding } = useDecodedImage(imageFile.uri, SOURCE_IMAGE_LIMITS.maxDimension);
+    // The steps get this handle and not the pixels: a development build of React lists every byte of a changed prop.
+    const skiaImage = useSkiaImage(image);
+    const gridEditor = useChartGrid(image);
     const [confirmedGrid, setConfirmedGrid] = useState(null);
-    const recognition = useChartPattern(decoding.image, confirmedGrid);
+    const recognition = useChartPattern(image, confirmedGrid);
     const handleBack = confirmedGrid ? () => setConfirmedGrid(null) : onBack;
     useHardwareBack(handleBack);
 
@@ -29,7 +32,7 @@ export default function ChartSteps({ imageFile, onBack }) {
             >
                 <ReviewStep
                     imageFile={imageFile}
-                    image={decoding.image}
+                    skiaImage={skiaImage}
                     grid={confirmedGrid}
                     recognition={recognition}
                     onBack={handleBack}
@@ -46,7 +49,12 @@ export default function ChartSteps({ imageFile, onBack }) {
             }
             onBack={handleBack}
         >
-            <AlignStep decoding={decoding} gridEditor={gridEditor} onNext={() => setConfirmedGrid(gridEditor.grid)} />
+            <AlignStep
+                skiaImage={skiaImage}
+                decoding={decoding}
+                gridEditor={gridEditor}
+                onNext={() => setConfirmedGrid(gridEditor.grid)}
+            />
         </Screen>
     );
 }

@@ -5,7 +5,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
 import { createManualGrid } from '../../../core/chartImport/gridEditing.js';
-import { useSkiaImage } from '../../../hooks/useSkiaImage.js';
 import CornerHandle, { CORNER_NAMES } from './CornerHandle.js';
 import GridOverChart from './GridOverChart.js';
 import Magnifier from './Magnifier.js';
@@ -15,11 +14,9 @@ import { useImageViewport } from './useImageViewport.js';
 const COUNT_NAMES = ['columnCount', 'rowCount'];
 
 /** The zoomable chart with its grid and handles. A drag changes the shared value `liveGrid`, and causes no render. */
-function AlignCanvas({ size, image, grid, onCornersChange, onCountsChange }) {
+function AlignCanvas({ size, skiaImage, grid, onCornersChange, onCountsChange }) {
     const { getText } = useLocalization();
-    // Worklets capture the size without the pixels.
-    const imageSize = useMemo(() => ({ width: image.width, height: image.height }), [image]);
-    const skiaImage = useSkiaImage(image);
+    const imageSize = useMemo(() => ({ width: skiaImage.width(), height: skiaImage.height() }), [skiaImage]);
     const { gesture, transform } = useImageViewport(size, imageSize);
     const liveGrid = useSharedValue(grid ?? createManualGrid(imageSize));
     const [draggedCornerIndex, setDraggedCornerIndex] = useState(null);

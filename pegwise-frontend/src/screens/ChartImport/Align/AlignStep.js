@@ -9,8 +9,8 @@ import ChartErrorState from '../ChartErrorState.js';
 import AlignCanvas from './AlignCanvas.js';
 import AlignControls from './AlignControls.js';
 
-/** `decoding` comes from `useDecodedImage`, and `gridEditor` from `useChartGrid`. */
-export default function AlignStep({ decoding, gridEditor, onNext }) {
+/** `decoding` is the task that loads `skiaImage`, and `gridEditor` comes from `useChartGrid`. */
+export default function AlignStep({ skiaImage, decoding, gridEditor, onNext }) {
     const { getText } = useLocalization();
     const [size, handleLayout] = useElementSize();
     const { detection, counting } = gridEditor;
@@ -20,7 +20,7 @@ export default function AlignStep({ decoding, gridEditor, onNext }) {
     if (failedTask) {
         return <ChartErrorState onRetry={failedTask.retryTask} />;
     }
-    if (!decoding.image) {
+    if (!skiaImage) {
         return <LoadingState message={getText('chartImport.opening')} />;
     }
     const editor = (
@@ -28,7 +28,7 @@ export default function AlignStep({ decoding, gridEditor, onNext }) {
             {size && (
                 <AlignCanvas
                     size={size}
-                    image={decoding.image}
+                    skiaImage={skiaImage}
                     grid={gridEditor.grid}
                     onCornersChange={gridEditor.setCornerPoints}
                     onCountsChange={gridEditor.setCounts}

@@ -8,13 +8,18 @@ import { createProject } from '../../../core/project/createProject.js';
 import ReviewOverlay from './ReviewOverlay.js';
 
 /** The recognized cells, or in the `'chart'` view, the chart straightened onto the same cells at the same zoom. */
-export default function ReviewCanvas({ recognition, image, grid, view }) {
+export default function ReviewCanvas({ recognition, skiaImage, grid, view }) {
     const { getText } = useLocalization();
     const { pattern, doubtfulCellIndices } = recognition;
     const session = useMemo(() => createProjectSession(createProject(pattern)), [pattern]);
     const [hasOutlines, setHasOutlines] = useState(true);
     const isChartVisible = view === 'chart';
-    const overlayProps = { image, grid, isChartVisible, outlinedCellIndices: hasOutlines ? doubtfulCellIndices : null };
+    const overlayProps = {
+        skiaImage,
+        grid,
+        isChartVisible,
+        outlinedCellIndices: hasOutlines ? doubtfulCellIndices : null,
+    };
 
     const controls = doubtfulCellIndices.length > 0 && (
         <IconButton

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { createGridHomography, invertHomography } from '../../../core/chartImport/homography.js';
 import { RULER_SIZE } from '../../../core/viewport/canvasLayout.js';
-import { useSkiaImage } from '../../../hooks/useSkiaImage.js';
 import { colors } from '../../../styles/tokens.js';
 import ChartImage from '../ChartImage.js';
 
@@ -21,9 +20,8 @@ function formatOutlines(cellIndices, columnCount) {
 }
 
 /** Draws the straightened chart and the outlines of `outlinedCellIndices` over a `PatternCanvas`, in its cells. */
-export default function ReviewOverlay({ layout, transform, image, grid, isChartVisible, outlinedCellIndices }) {
+export default function ReviewOverlay({ layout, transform, skiaImage, grid, isChartVisible, outlinedCellIndices }) {
     const { width, height } = layout.canvasBounds;
-    const skiaImage = useSkiaImage(image);
     const imageToCells = useMemo(() => Skia.Matrix(invertHomography(createGridHomography(grid))), [grid]);
     const outlinesPath = useMemo(
         () => formatOutlines(outlinedCellIndices ?? [], grid.columnCount),

@@ -13,7 +13,7 @@ import ReviewCanvas from './ReviewCanvas.js';
 import ReviewOptions from './ReviewOptions.js';
 
 /** `recognition` comes from `useChartPattern`. */
-export default function ReviewStep({ imageFile, image, grid, recognition, onBack }) {
+export default function ReviewStep({ imageFile, skiaImage, grid, recognition, onBack }) {
     const { getText } = useLocalization();
     const { isLandscape, sidePaneWidth } = useLayout();
     const [view, setView] = useState('beads');
@@ -35,7 +35,7 @@ export default function ReviewStep({ imageFile, image, grid, recognition, onBack
         <View style={[styles.fill, isLandscape && styles.row]}>
             <View style={[styles.canvasPane, !isLandscape && styles.upperPane]}>
                 <AppliedInsets isBottomApplied={!isLandscape}>
-                    <ReviewCanvas recognition={recognition} view={view} image={image} grid={grid} />
+                    <ReviewCanvas recognition={recognition} view={view} skiaImage={skiaImage} grid={grid} />
                 </AppliedInsets>
             </View>
             <View style={isLandscape ? { width: sidePaneWidth } : styles.lowerPane}>
