@@ -1,7 +1,7 @@
 import { createScheduler } from '../scheduling/createScheduler.js';
 import { assertValidImage } from './assertValidInput.js';
 import { hasFlatAreas } from './detection/hasFlatAreas.js';
-import { samplePixelRows } from './sampling/readPixelGrid.js';
+import { samplePixelRows } from './sampling/pixelReaders.js';
 
 /** Returns whether `image` is a cartoon, logo or sprite, which `samplingMode: 'dominant'` converts best. */
 export async function detectFlatArtwork(image, options) {

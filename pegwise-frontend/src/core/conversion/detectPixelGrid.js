@@ -4,7 +4,7 @@ import { assertValidImage } from './assertValidInput.js';
 import { countPixelChanges } from './detection/countPixelChanges.js';
 import { hasSpritePalette } from './detection/hasSpritePalette.js';
 import { findPixelBlocks, getBlockGridSize } from './pixelArt/findPixelBlocks.js';
-import { samplePixelRows } from './sampling/readPixelGrid.js';
+import { samplePixelRows } from './sampling/pixelReaders.js';
 
 const MAX_NATIVE_SPRITE_SIZE = 256;
 const SHADING_COMPARISON = { offset: 1, maxEqualDistance: 0, maxGradualDistance: 40 };

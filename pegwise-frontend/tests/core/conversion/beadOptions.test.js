@@ -40,6 +40,14 @@ describe('colorLimit', () => {
         );
     });
 
+    test('gives each cell the nearest of the selected colors', async () => {
+        const image = await renderPhoto();
+
+        const pattern = await convertImage(image, { widthCells: 16, candidateColors: MARD_COLORS, colorLimit: 5 });
+
+        expect(pattern).toEqual(await convertImage(image, { widthCells: 16, candidateColors: pattern.palette }));
+    });
+
     test('drops a common color that has a near substitute before a rare one that has none', async () => {
         expect(await convertToRows(parseImageRows(['MMMMNNNR']), { colorLimit: 2 })).toEqual(['MMMMMMMR']);
     });

@@ -35,6 +35,11 @@ describe('shouldPreserveHue', () => {
         expect((await getCenterBead('#B07A50', eye, options)).hex).toBe('#8D7A35');
     });
 
+    test('gives a warm gray a bead without a green tint', async () => {
+        expect((await getCenterBead('#7C7369', '')).lab[1]).toBeLessThan(-2);
+        expect((await getCenterBead('#7C7369', '', options)).lab[1]).toBeGreaterThan(0);
+    });
+
     test('keeps grass green', async () => {
         expect((await getCenterBead('#5F7335', '', options)).hex).toBe('#5D722A');
     });

@@ -1,6 +1,6 @@
 import { addColor, createColorSum, getMeanColor } from '../../color/colorSum.js';
 import { computeColorGrid, NO_COLOR } from '../sampling/colorGrid.js';
-import { createPixelReader } from '../sampling/readPixelGrid.js';
+import { createPixelReader } from '../sampling/pixelReaders.js';
 import { getBlockGridSize } from './findPixelBlocks.js';
 
 // In pixels. A pixel that a block covers only in part may have the next block's color.

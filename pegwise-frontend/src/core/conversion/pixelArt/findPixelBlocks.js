@@ -1,8 +1,8 @@
 import { hasSpritePalette } from '../detection/hasSpritePalette.js';
-import { samplePixelColumns, samplePixelRows } from '../sampling/readPixelGrid.js';
-import { explainsEveryEdge } from './explainsEveryEdge.js';
+import { samplePixelColumns, samplePixelRows } from '../sampling/pixelReaders.js';
 import { findLattice } from './findLattice.js';
 import { hasPureCenters } from './hasPureCenters.js';
+import { isEveryEdgeOnLattice } from './isEveryEdgeOnLattice.js';
 import { computeCurvatureProfile, computeEdgeProfile } from './lineProfiles.js';
 
 // Without noise, the faintest edge counts fully. Rounding to whole pixels lowers the coherence to 0.83 just over 3×.
@@ -48,7 +48,7 @@ async function findSharpBlocks({ image, rowGrid, columnGrid, isLossless }, sched
         await computeEdgeProfile(columnGrid, limits, scheduler.createStage(0.3, 0.6)),
     ];
     const lattice = await findLattice(profiles, limits, scheduler.createStage(0.6, 1));
-    if (!lattice || (isLossless && !explainsEveryEdge(lattice, profiles))) {
+    if (!lattice || (isLossless && !isEveryEdgeOnLattice(lattice, profiles))) {
         return null;
     }
     const axes = createBlockAxes(image, lattice, ({ origin, period }) => origin + period / 2);

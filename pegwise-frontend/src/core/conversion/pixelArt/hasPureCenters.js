@@ -1,5 +1,5 @@
 import { getCoarseBinIndex } from '../../color/packedRgb.js';
-import { createPixelReader } from '../sampling/readPixelGrid.js';
+import { createPixelReader } from '../sampling/pixelReaders.js';
 
 const MAX_CENTER_COLOR_RATIO = 0.6;
 

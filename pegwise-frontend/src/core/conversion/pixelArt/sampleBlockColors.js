@@ -4,7 +4,9 @@ import { averageBlocks } from './averageBlocks.js';
 import { estimateBleed, removeBleed } from './colorBleed.js';
 import { estimateDeviation, removeNoise } from './colorNoise.js';
 
-const ITERATION_COUNT = 4;
+const REFINEMENT_COUNT = 3;
+// With more colors, as in a pixelated photo, there is no palette to recover.
+const MAX_SPRITE_COLOR_COUNT = 128;
 // A wrong merge raises the estimated deviation, which without these limits would cause more merges.
 const MIN_DEVIATION_FRACTION = 0.8;
 const MAX_ESTIMATED_DEVIATION = 2.5;
@@ -41,8 +43,15 @@ export async function sampleBlockColors(image, blocks, scheduler) {
         const deviation = await estimateDeviation(unmixedGrid, spriteGrid, stage.createStage(0.9, 1));
         return { spriteGrid, bleed, deviation: clampNumber(deviation, minDeviation, maxDeviation) };
     }
-    const initialEstimate = { spriteGrid: observedGrid, ...distortion };
-    const iterations = Array(ITERATION_COUNT).fill(refineEstimate);
-    const { spriteGrid } = await runStages(initialEstimate, scheduler.createStage(0.4, 1), iterations);
+
+    const firstEstimate = await refineEstimate(
+        { spriteGrid: observedGrid, ...distortion },
+        scheduler.createStage(0.4, 0.6),
+    );
+    if (new Set(firstEstimate.spriteGrid.colors).size > MAX_SPRITE_COLOR_COUNT) {
+        return observedGrid;
+    }
+    const refinements = Array(REFINEMENT_COUNT).fill(refineEstimate);
+    const { spriteGrid } = await runStages(firstEstimate, scheduler.createStage(0.6, 1), refinements);
     return spriteGrid;
 }

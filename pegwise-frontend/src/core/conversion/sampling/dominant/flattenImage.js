@@ -1,7 +1,7 @@
 import { hasFlatAreas } from '../../detection/hasFlatAreas.js';
 import { hasNoise } from '../../detection/hasNoise.js';
 import { hasSpritePalette } from '../../detection/hasSpritePalette.js';
-import { readPixelGrid, samplePixelRows } from '../readPixelGrid.js';
+import { readPixelGrid, samplePixelRows } from '../pixelReaders.js';
 import { sampleAverageColors } from '../sampleAverageColors.js';
 import { removeAntialiasing } from './removeAntialiasing.js';
 import { snapToFlatColors } from './snapToFlatColors.js';

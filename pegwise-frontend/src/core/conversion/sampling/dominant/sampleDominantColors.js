@@ -2,7 +2,7 @@ import { findPixelBlocks, getBlockGridSize } from '../../pixelArt/findPixelBlock
 import { sampleBlockColors } from '../../pixelArt/sampleBlockColors.js';
 import { computeColorGrid, NO_COLOR } from '../colorGrid.js';
 import { getCellSpans } from '../getCellSpans.js';
-import { readPixelGrid } from '../readPixelGrid.js';
+import { readPixelGrid } from '../pixelReaders.js';
 import { flattenImage } from './flattenImage.js';
 import { restoreOutlines } from './restoreOutlines.js';
 import { snapToFlatColors } from './snapToFlatColors.js';

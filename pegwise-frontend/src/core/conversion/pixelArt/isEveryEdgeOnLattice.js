@@ -10,7 +10,7 @@ function isMultipleOfPeriod(length, period) {
 }
 
 /** Returns whether each edge in the edge `profiles` of a lossless image lies on a line of `lattice`. */
-export function explainsEveryEdge(lattice, profiles) {
+export function isEveryEdgeOnLattice(lattice, profiles) {
     const edgePositions = profiles.map((profile) =>
         Array.from(profile.keys()).filter((position) => profile[position] > 0),
     );
