@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import HeaderButton from '../../components/HeaderButton.js';
+import LoadingState from '../../components/LoadingState.js';
 import Screen from '../../components/Screen.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { SOURCE_IMAGE_LIMITS } from '../../core/image/imageLimits.js';
@@ -8,6 +9,7 @@ import { useHardwareBack } from '../../hooks/useHardwareBack.js';
 import { useSkiaImage } from '../../hooks/useSkiaImage.js';
 import AlignStep from './Align/AlignStep.js';
 import { useChartGrid } from './Align/useChartGrid.js';
+import ChartErrorState from './ChartErrorState.js';
 import ReviewStep from './Review/ReviewStep.js';
 import { useChartPattern } from './Review/useChartPattern.js';
 
@@ -15,7 +17,7 @@ import { useChartPattern } from './Review/useChartPattern.js';
 export default function ChartSteps({ imageFile, onBack }) {
     const { getText } = useLocalization();
     const { image, ...decoding } = useDecodedImage(imageFile.uri, SOURCE_IMAGE_LIMITS.maxDimension);
-    // The steps get this handle and not the pixels: a development build of React lists every byte of a changed prop.
+    // A development build of React lists every byte in a changed prop, so the steps mount only once this exists.
     const skiaImage = useSkiaImage(image);
     const gridEditor = useChartGrid(image);
     const [confirmedGrid, setConfirmedGrid] = useState(null);
@@ -49,12 +51,15 @@ export default function ChartSteps({ imageFile, onBack }) {
             }
             onBack={handleBack}
         >
-            <AlignStep
-                skiaImage={skiaImage}
-                decoding={decoding}
-                gridEditor={gridEditor}
-                onNext={() => setConfirmedGrid(gridEditor.grid)}
-            />
+            {decoding.isPending && <LoadingState message={getText('chartImport.opening')} />}
+            {decoding.error && <ChartErrorState onRetry={decoding.retryTask} />}
+            {skiaImage && (
+                <AlignStep
+                    skiaImage={skiaImage}
+                    gridEditor={gridEditor}
+                    onNext={() => setConfirmedGrid(gridEditor.grid)}
+                />
+            )}
         </Screen>
     );
 }

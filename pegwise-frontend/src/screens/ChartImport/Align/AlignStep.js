@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import AdjustLayout from '../../../components/AdjustLayout.js';
-import LoadingState from '../../../components/LoadingState.js';
 import TaskProgress from '../../../components/TaskProgress.js';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
 import { useDisabledBackSwipe } from '../../../hooks/useDisabledBackSwipe.js';
@@ -9,19 +8,16 @@ import ChartErrorState from '../ChartErrorState.js';
 import AlignCanvas from './AlignCanvas.js';
 import AlignControls from './AlignControls.js';
 
-/** `decoding` is the task that loads `skiaImage`, and `gridEditor` comes from `useChartGrid`. */
-export default function AlignStep({ skiaImage, decoding, gridEditor, onNext }) {
+/** `gridEditor` comes from `useChartGrid`. */
+export default function AlignStep({ skiaImage, gridEditor, onNext }) {
     const { getText } = useLocalization();
     const [size, handleLayout] = useElementSize();
     const { detection, counting } = gridEditor;
-    const failedTask = [decoding, detection, counting].find(({ error }) => error);
+    const failedTask = [detection, counting].find(({ error }) => error);
     useDisabledBackSwipe();
 
     if (failedTask) {
         return <ChartErrorState onRetry={failedTask.retryTask} />;
-    }
-    if (!skiaImage) {
-        return <LoadingState message={getText('chartImport.opening')} />;
     }
     const editor = (
         <View style={styles.editor} onLayout={handleLayout}>
