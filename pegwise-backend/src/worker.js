@@ -9,7 +9,7 @@ const IDLE_POLL_INTERVAL_SECONDS = 0.2;
 
 await runProcess(async ({ config, logger, database, queue }) => {
     const workerId = randomUUID();
-    const jobRunner = createJobRunner({ config, logger, database, queue });
+    const jobRunner = await createJobRunner({ config, logger, database, queue });
     await recordHeartbeat(database, workerId);
     const stopHeartbeat = startPeriodicTask(
         { name: 'heartbeat', intervalSeconds: HEARTBEAT_INTERVAL_SECONDS, logger },

@@ -82,3 +82,13 @@ test('the logs hold no client address, file name or image metadata', async () =>
     const logEntries = [backend.server, ...backend.workers].flatMap((process) => process.logEntries);
     assert.doesNotMatch(JSON.stringify(logEntries), PRIVATE_DATA_PATTERN);
 });
+
+test('the logs hold no client address that a proxy forwards with a port', async (testContext) => {
+    const { sendRequest, server, stopBackend } = await startBackend({ serverEnvironment: { TRUSTED_PROXY_COUNT: 1 } });
+    testContext.after(stopBackend);
+
+    await sendRequest('/cartoon/jobs/1', { headers: { 'X-Forwarded-For': '127.0.0.1:50000' } });
+    await server.stopProcess('SIGTERM');
+
+    assert.doesNotMatch(JSON.stringify(server.logEntries), PRIVATE_DATA_PATTERN);
+});

@@ -96,12 +96,26 @@ test('high detail draws finer lines than low detail', async () => {
     assert.ok((await countInkPixels('high')) < (await countInkPixels('low')));
 });
 
-test('pixel art changes color only at the cell borders of gridSize', async () => {
-    const pixels = (await renderPixels({ style: 'pixelArt', gridSize: 32 })).getPixels().map(String);
+for (const [gridSize, cellSize] of [
+    [32, 16],
+    [256, 2],
+]) {
+    test(`pixel art changes color only at the cell borders of gridSize ${gridSize}`, async () => {
+        const pixels = (await renderPixels({ style: 'pixelArt', gridSize })).getPixels().map(String);
 
-    const offsetsInCell = pixels.flatMap((pixel, index) => (pixel === pixels[index - 1] ? [] : [index % 16]));
+        const offsetsInCell = pixels.flatMap((pixel, index) => (pixel === pixels[index - 1] ? [] : [index % cellSize]));
 
-    assert.deepEqual([...new Set(offsetsInCell)], [0]);
+        assert.deepEqual([...new Set(offsetsInCell)], [0]);
+    });
+}
+
+test('a faint green reflection on the subject is not painted green', async () => {
+    const muzzle = { input: await createPlainPng(24, 14, '#7E8068'), left: 88, top: 51 };
+    const { getPixel } = await renderPixels({ imageBytes: await drawFace().composite([muzzle]).png().toBuffer() });
+
+    const [red, green] = getPixel([0.5, 0.58]);
+
+    assert.ok(red > green, `red is ${red} and green is ${green}`);
 });
 
 test('the cut-out keeps the subject and removes the background', async () => {

@@ -8,6 +8,8 @@ export function createRateLimiter(parameter, limit) {
     return rateLimit({
         windowMs: WINDOW_MS,
         limit,
+        // This check logs the client's address when a proxy has appended a port to it.
+        validate: { ip: false },
         handler: (_request, _response, next) =>
             next(new RequestError(429, parameter, `${parameter} must be at most ${limit}`)),
     });

@@ -2,6 +2,7 @@ import { DETAIL_SCALES, OUTLINE_WEIGHTS, TIERS } from '../config/cartoonOptions.
 import { computeImportance } from './operations/computeImportance.js';
 import { extendVisibleColors } from './operations/extendVisibleColors.js';
 import { findSubjectOpacity } from './operations/findSubjectOpacity.js';
+import { removeGreenCast } from './operations/removeGreenCast.js';
 import { normalizeLevels } from './operations/tones.js';
 import { decodeImage, encodePng, readImageSize } from './raster/codec.js';
 import { fitSize } from './raster/raster.js';
@@ -46,10 +47,11 @@ export async function renderCartoon({ imageBytes, parameters }) {
         return { error: 'subjectNotFound' };
     }
     const image = extendVisibleColors(normalizeLevels(source.image, source.opacity), opacity);
+    const importance = computeImportance(image, opacity);
     const artwork = STYLE_RENDERERS[style]({
-        image,
+        image: removeGreenCast(image, importance),
         opacity,
-        importance: computeImportance(image, opacity),
+        importance,
         outputSize: fitSize(sourceSize, TIERS[tier].outputSize),
         detailScale,
         // Lines thin out more slowly than shapes do, so that they still cover beads at a large analysis size.

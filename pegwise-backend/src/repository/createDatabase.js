@@ -21,17 +21,21 @@ export function createDatabase(databaseUrl, logger) {
             const client = await pool.connect();
             // The pool listens only to idle clients, and an error event without a listener ends the process.
             client.on('error', logConnectionError);
+            let rollbackError;
             try {
                 await client.query('BEGIN');
                 const result = await runQueries(client);
                 await client.query('COMMIT');
                 return result;
             } catch (error) {
-                await client.query('ROLLBACK').catch(logConnectionError);
+                await client.query('ROLLBACK').catch((queryError) => {
+                    rollbackError = queryError;
+                });
                 throw error;
             } finally {
                 client.off('error', logConnectionError);
-                client.release();
+                // An error closes the client. Reused, it would run later queries in a transaction that never commits.
+                client.release(rollbackError);
             }
         },
 

@@ -1,16 +1,28 @@
 import { Piscina } from 'piscina';
 // sharp must load on the main thread first, or its shared libraries unload when the render thread is terminated.
-import 'sharp';
+import sharp from 'sharp';
+import { DEFAULT_OPTIONS, STYLES } from '../config/cartoonOptions.js';
 import { finishJob, startJob } from '../repository/jobRepository.js';
 
-/** Returns the runner of queued jobs. It renders on a thread, so heartbeats continue and a timeout can stop it. */
-export function createJobRunner({ config, database, queue, logger }) {
+const WARM_UP_IMAGE = { width: 50, height: 3, channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 40 } };
+
+/** Renders a thin image in each style, so that the first job does not wait for OpenCV to load and code to compile. */
+async function warmUpThread(renderThread) {
+    const imageBytes = await sharp({ create: WARM_UP_IMAGE }).png().toBuffer();
+    for (const style of STYLES) {
+        await renderThread.run({ imageBytes, parameters: { ...DEFAULT_OPTIONS, style, tier: 'basic' } });
+    }
+}
+
+/** Resolves to the runner of queued jobs. It renders on a thread, so heartbeats continue and a timeout can stop it. */
+export async function createJobRunner({ config, database, queue, logger }) {
     const renderThread = new Piscina({
         filename: new URL('../filters/renderCartoon.js', import.meta.url).href,
         name: 'renderCartoon',
         minThreads: 1,
         maxThreads: 1,
     });
+    await warmUpThread(renderThread);
 
     async function renderJob(job) {
         try {

@@ -3,7 +3,13 @@ import { createTemporaryDatabase } from './createTemporaryDatabase.js';
 import { startProcess } from './startProcess.js';
 import { startProxy } from './startProxy.js';
 
-const BASE_ENVIRONMENT = { HOST: '127.0.0.1', PORT: 0, SUBMISSIONS_PER_MINUTE: 1000, REQUESTS_PER_MINUTE: 100_000 };
+const BASE_ENVIRONMENT = {
+    HOST: '127.0.0.1',
+    PORT: 0,
+    SUBMISSIONS_PER_MINUTE: 1000,
+    REQUESTS_PER_MINUTE: 100_000,
+    ATTEMPT_TIMEOUT_SECONDS: 600,
+};
 
 /**
  * Starts the API and `workerCount` workers as processes on a temporary database. `serverEnvironment` configures the API.

@@ -9,9 +9,16 @@ const ITERATION_COUNT = 20;
 const ATTEMPT_COUNT = 3;
 // Above 1, a distinct hue gets a cluster before another shade of a frequent hue does.
 const CHROMA_WEIGHT = 1.3;
+// Fur or skin in the color of the grass behind it looks worse than any other error of that size.
+const ADDED_GREEN_WEIGHT = 1.6;
 
 function scaleChroma([lightness, a, b], scale) {
     return [lightness, a * scale, b * scale];
+}
+
+function getAssignmentCost(color, center) {
+    const addedGreen = Math.max(0, Math.min(color[1], 0) - center[1]);
+    return getSquaredDistance(center, color) + (ADDED_GREEN_WEIGHT * addedGreen) ** 2;
 }
 
 function findClusterCenters(samples, clusterCount) {
@@ -45,7 +52,7 @@ export function clusterColors(image, importance, colorCount) {
         palette: centers.map((center) => scaleChroma(center, 1 / CHROMA_WEIGHT)),
         labels: createField(image, (pixelIndex) => {
             const color = getWeightedColor(pixelIndex);
-            return findMinimumIndex(centers, (center) => getSquaredDistance(center, color));
+            return findMinimumIndex(centers, (center) => getAssignmentCost(color, center));
         }),
     };
 }

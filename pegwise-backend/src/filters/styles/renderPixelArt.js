@@ -35,6 +35,12 @@ function findOutlinePixels(scene, opacity) {
     );
 }
 
+/** Enlarges to the bead grid first, so that each border lies between two beads for any `gridSize`. */
+function enlargeSprite(sprite, { gridSize, outputSize }) {
+    const beads = resizeRaster(sprite, fitSize(outputSize, gridSize), cv.INTER_NEAREST_EXACT);
+    return resizeRaster(beads, outputSize, cv.INTER_NEAREST_EXACT);
+}
+
 /**
  * A sprite with a small palette and outlines of one pixel. It has one pixel for each bead of the scene's `gridSize`,
  * or for each square of beads on a large grid, so the pattern reproduces it without blended cells.
@@ -54,8 +60,5 @@ export function renderPixelArt(scene) {
     const clusters = clusterColors(samples, importance, Math.round(COLOR_COUNT * detailScale));
     const { palette, labels } = mergeRegions(clusters, importance, MERGE_COST);
     const sprite = createImage(spriteSize, (pixelIndex) => palette[labels.data[pixelIndex]]);
-    return {
-        image: resizeRaster(sprite, outputSize, cv.INTER_NEAREST_EXACT),
-        opacity: resizeRaster(opacity, outputSize, cv.INTER_NEAREST_EXACT),
-    };
+    return { image: enlargeSprite(sprite, scene), opacity: enlargeSprite(opacity, scene) };
 }
