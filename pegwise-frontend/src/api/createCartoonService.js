@@ -1,6 +1,7 @@
 import { create as createAxiosInstance } from 'axios';
 import { z } from 'zod';
 import { createCartoonError } from '../core/cloudCartoon/cartoonError.js';
+import { inspectImage } from '../core/image/inspectImage.js';
 import { assertNotAborted } from '../core/scheduling/abortError.js';
 
 const JOBS_PATH = '/cartoon/jobs';
@@ -34,6 +35,16 @@ function parseBody(schema, body) {
         throw createCartoonError('server', `response body is invalid: ${z.prettifyError(error)}`, error);
     }
     return data;
+}
+
+function parseImage(body) {
+    const bytes = new Uint8Array(body);
+    try {
+        inspectImage(bytes);
+    } catch (error) {
+        throw createCartoonError('server', `response body is not a complete image: ${error.message}`, error);
+    }
+    return bytes;
 }
 
 /**
@@ -80,7 +91,7 @@ export function createCartoonService({ baseUrl, createFilePart = createNativeFil
 
         /** Returns the bytes of the PNG at `resultUrl`. */
         async download(resultUrl, { signal } = {}) {
-            return new Uint8Array(
+            return parseImage(
                 await sendRequest({ method: 'GET', url: resultUrl, responseType: 'arraybuffer', signal }),
             );
         },

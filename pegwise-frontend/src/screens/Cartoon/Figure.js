@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Text from '../../components/Text.js';
+import { clampNumber } from '../../core/math/clampNumber.js';
 import { useElementSize } from '../../hooks/useElementSize.js';
 import { useFontScale } from '../../hooks/useFontScale.js';
 import { spacing } from '../../styles/tokens.js';
@@ -10,7 +11,7 @@ const CAPTION_HEIGHT = 20;
 export default function Figure({ aspectRatio, caption, style, children }) {
     const [size, handleLayout] = useElementSize();
     const captionHeight = CAPTION_HEIGHT * useFontScale();
-    const height = size ? Math.min(size.width / aspectRatio, size.height - captionHeight) : 0;
+    const height = size ? clampNumber(size.height - captionHeight, 0, size.width / aspectRatio) : 0;
 
     return (
         <View onLayout={handleLayout} style={[styles.figure, style]}>

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Dialog from '../../components/Dialog.js';
 import ProgressBar from '../../components/ProgressBar.js';
@@ -9,16 +10,21 @@ import { colors, spacing } from '../../styles/tokens.js';
 const STAGE_PROGRESS = { uploading: 0.1, pending: 0.3, generating: 0.5, downloading: 0.8, saving: 0.9 };
 const UPLOAD_SHARE = STAGE_PROGRESS.pending - STAGE_PROGRESS.uploading;
 
+// The second tap of a double tap on Confirm lands on the scrim, so only the Cancel button ends the job.
+function ignoreDismissal() {}
+
 export default function JobProgressDialog({ stage, fraction, onCancel }) {
     const { getText } = useLocalization();
     const stageText = getText(`cartoon.job.stages.${stage}`);
+    // A job can outlast the screen's timeout, and a locked phone suspends the app and its requests.
+    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
     return (
         <Dialog
             title={getText('cartoon.job.title')}
             message={getText('cartoon.job.message')}
             actions={[{ label: getText('common.cancel'), variant: 'neutral', onPress: onCancel }]}
-            onClose={onCancel}
+            onClose={ignoreDismissal}
         >
             <View aria-live="polite" style={styles.status}>
                 <ActivityIndicator color={colors.success} />

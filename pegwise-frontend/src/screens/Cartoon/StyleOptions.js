@@ -8,11 +8,11 @@ import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { CARTOON_STYLES } from '../../core/cloudCartoon/cloudOptions.js';
 import { radii, spacing } from '../../styles/tokens.js';
 import { STYLE_THUMBNAILS } from './styleThumbnails.js';
-
-const COLUMN_COUNT = 3;
+import { useColumnCount } from './useColumnCount.js';
 
 export default function StyleOptions({ value, onChange }) {
     const { getText } = useLocalization();
+    const columnCount = useColumnCount({ largeTextColumnCount: 2 });
 
     return (
         <>
@@ -21,7 +21,7 @@ export default function StyleOptions({ value, onChange }) {
                     {getText(`cartoon.styles.${value}.description`)}
                 </Text>
             </SectionHeader>
-            <OptionGrid label={getText('cartoon.cloud.style')} columnCount={COLUMN_COUNT}>
+            <OptionGrid label={getText('cartoon.cloud.style')} columnCount={columnCount}>
                 {CARTOON_STYLES.map((style) => (
                     <OptionCard
                         key={style}

@@ -8,11 +8,9 @@ import Text from '../../components/Text.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useWallet } from '../../contexts/WalletContext.js';
 import { CARTOON_TIERS } from '../../core/cloudCartoon/cloudOptions.js';
-import { useFontScale } from '../../hooks/useFontScale.js';
+import { useColumnCount } from './useColumnCount.js';
 
 const TIER_IDS = Object.keys(CARTOON_TIERS);
-// With larger text, a tier's name does not fit in a third of a phone's width.
-const MAX_ROW_FONT_SCALE = 1.15;
 
 function TierCard({ tier, isSelected, onPress }) {
     const { getText } = useLocalization();
@@ -43,7 +41,7 @@ function TierCard({ tier, isSelected, onPress }) {
 export default function TierOptions({ value, onChange }) {
     const { getText } = useLocalization();
     const { points } = useWallet();
-    const columnCount = useFontScale() > MAX_ROW_FONT_SCALE ? 1 : TIER_IDS.length;
+    const columnCount = useColumnCount({ largeTextColumnCount: 1 });
 
     return (
         <>

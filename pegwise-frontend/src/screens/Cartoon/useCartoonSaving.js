@@ -26,6 +26,8 @@ export function useCartoonSaving() {
             await saveProject();
         } catch (error) {
             session.resetPattern(project);
+            // A save can fail after its revision is committed, and that revision must not outlive the refund.
+            await saveProject();
             throw error;
         }
     };

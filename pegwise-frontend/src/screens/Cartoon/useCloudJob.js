@@ -10,8 +10,8 @@ import { useWallet } from '../../contexts/WalletContext.js';
 import { getJobParameters } from '../../core/cloudCartoon/getJobParameters.js';
 import { runCloudJob } from '../../core/cloudCartoon/runCloudJob.js';
 import { CROPPED_IMAGE_LIMITS } from '../../core/image/imageLimits.js';
-import { useLossConfirmation } from '../../hooks/useLossConfirmation.js';
 import { createTemporaryUri } from '../../utilities/createTemporaryUri.js';
+import { useCartoonConfirmation } from './useCartoonConfirmation.js';
 import { useCartoonSaving } from './useCartoonSaving.js';
 
 // The server finds its shapes in at most 784 pixels, whatever the size of the result.
@@ -29,7 +29,7 @@ export function useCloudJob({ onSuccess }) {
     const { getProjectImageUri } = useProjects();
     const { project } = useOpenProject();
     const wallet = useWallet();
-    const confirmLosses = useLossConfirmation();
+    const confirmChange = useCartoonConfirmation();
     const saveCartoon = useCartoonSaving();
     const controllerRef = useRef(null);
     const [report, setReport] = useState(null);
@@ -65,8 +65,8 @@ export function useCloudJob({ onSuccess }) {
             signal,
             onStage,
         });
+        showOutcome(outcome);
         temporaryUris.forEach((uri) => fileStore.deleteFile(uri));
-        return outcome;
     }
 
     function showOutcome({ status, reason }) {
@@ -89,8 +89,8 @@ export function useCloudJob({ onSuccess }) {
         }
         controllerRef.current = new AbortController();
         try {
-            if (await confirmLosses(project, { isCartoonReplaced: true })) {
-                showOutcome(await runJob(options, controllerRef.current.signal));
+            if (await confirmChange('cloud')) {
+                await runJob(options, controllerRef.current.signal);
             }
         } finally {
             controllerRef.current = null;

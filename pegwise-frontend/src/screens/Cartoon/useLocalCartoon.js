@@ -5,8 +5,8 @@ import { useServices } from '../../contexts/ServicesContext.js';
 import { applyCartoonFilter } from '../../core/conversion/cartoon/applyCartoonFilter.js';
 import { isAbortError } from '../../core/scheduling/abortError.js';
 import { useCancellableAction } from '../../hooks/useCancellableAction.js';
-import { useLossConfirmation } from '../../hooks/useLossConfirmation.js';
 import { usePatternSource } from '../../hooks/usePatternSource.js';
+import { useCartoonConfirmation } from './useCartoonConfirmation.js';
 import { useCartoonSaving } from './useCartoonSaving.js';
 
 /**
@@ -20,11 +20,11 @@ export function useLocalCartoon() {
     const { project } = useOpenProject();
     const { loadPatternSource } = usePatternSource();
     const { runAction, ...actionState } = useCancellableAction();
-    const confirmLosses = useLossConfirmation();
+    const confirmChange = useCartoonConfirmation();
     const saveCartoon = useCartoonSaving();
 
-    async function runChange(runTask) {
-        if (!(await confirmLosses(project, { isCartoonReplaced: true }))) {
+    async function runChange(changeKind, runTask) {
+        if (!(await confirmChange(changeKind))) {
             return false;
         }
         try {
@@ -58,7 +58,8 @@ export function useLocalCartoon() {
 
     return {
         ...actionState,
-        applyCartoon: (filterOptions) => runChange((taskOptions) => saveFilteredImage(filterOptions, taskOptions)),
-        removeCartoon: () => runChange((taskOptions) => saveCartoon({ imageUri: null }, taskOptions)),
+        applyCartoon: (filterOptions) =>
+            runChange('local', (taskOptions) => saveFilteredImage(filterOptions, taskOptions)),
+        removeCartoon: () => runChange('removal', (taskOptions) => saveCartoon({ imageUri: null }, taskOptions)),
     };
 }

@@ -1,9 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useNetworkState } from 'expo-network';
+import { createProjectRepository } from '../../../src/storage/projects/createProjectRepository.js';
 import { openCloudTab, PROJECT_ID } from '../../support/cartoonScreen.js';
 import { pressButton } from '../../support/interactions.js';
 import { pressControl } from '../../support/pressControl.js';
 import { encodeTestImage } from '../../support/testImages.js';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const CONFIRM_LABEL = 'Confirm · 1 point';
 const APPLIED_MESSAGE = 'Your pattern is made from this cartoon.';
@@ -87,6 +91,22 @@ test('a double tap submits once', async () => {
     expect(services.cartoonService.getJobs()).toHaveLength(1);
 });
 
+test('dismissing the progress dialog does not cancel the job', async () => {
+    const { services } = await startHangingJob();
+
+    await act(async () => fireEvent(screen.getByText('Drawing…'), 'accessibilityEscape'));
+
+    expect(services.cartoonService.getJobs()).toMatchObject([{ status: 'generating' }]);
+});
+
+test('the screen stays on during a job', async () => {
+    useKeepAwake.mockClear();
+
+    await startHangingJob();
+
+    expect(useKeepAwake).toHaveBeenCalled();
+});
+
 test('Cancel returns the points', async () => {
     await startHangingJob();
 
@@ -122,7 +142,7 @@ test('a failed save keeps the previous pattern and its progress', async () => {
     });
 
     await pressButton(CONFIRM_LABEL);
-    await pressButton('Remake');
+    await pressButton('Make it');
     await screen.findByText("The change couldn't be saved");
 
     expect(await loadStoredProject(PROJECT_ID)).toMatchObject({
@@ -130,6 +150,21 @@ test('a failed save keeps the previous pattern and its progress', async () => {
         cells: Uint16Array.of(2, 2, 2, 2),
         progress: Uint8Array.of(1, 0, 0, 0),
     });
+});
+
+test('a refunded cartoon is not stored when its save fails after the commit', async () => {
+    const { fileStore } = (await openCloudTab()).services;
+    const { writeText } = fileStore;
+    jest.spyOn(fileStore, 'writeText').mockImplementationOnce((uri, text) => {
+        writeText(uri, text);
+        throw new Error('file could not be closed');
+    });
+
+    await pressButton(CONFIRM_LABEL);
+    await screen.findByText("The change couldn't be saved");
+
+    const { project } = await createProjectRepository(fileStore).loadProject(PROJECT_ID);
+    expect(project.cartoonJobId).toBeNull();
 });
 
 test('no point is held while the question about edits is open', async () => {

@@ -97,6 +97,14 @@ test('removing a paid cartoon asks first', async () => {
     expect(await screen.findByText(PAID_CARTOON_LOSS)).toBeOnTheScreen();
 });
 
+test('the question before a removal names the removal', async () => {
+    await openAppliedCartoon('paid-job');
+
+    await pressButton('Remove');
+
+    expect(await screen.findByText('Remove the cartoon?')).toBeOnTheScreen();
+});
+
 test('declining to replace a paid cartoon keeps it', async () => {
     const { loadStoredProject } = await openAppliedCartoon('paid-job');
     await pressButton('Try another');
