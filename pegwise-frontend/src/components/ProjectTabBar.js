@@ -10,8 +10,6 @@ import { colors, radii, sizes, spacing } from '../styles/tokens.js';
 import Text from './Text.js';
 import Touchable from './Touchable.js';
 
-// The largest scale at which every label fits a fifth of a 320 pt window.
-const MAX_LABEL_SCALE = 1.15;
 const TAB_ICONS = { Colors: Palette, Editor: Pencil, Build: Grid3x3, Compare: Images, Export: Share };
 
 /** The five screens of a project, as a bottom bar or, with `isRail`, as a rail on the left. */
@@ -36,13 +34,7 @@ export default function ProjectTabBar({ activeTab, isRail, onSelect }) {
                         <View style={[styles.iconFrame, isActive && styles.activeIconFrame]}>
                             <Icon size={sizes.icon} color={colors[color]} />
                         </View>
-                        <Text
-                            variant="caption"
-                            isBold
-                            color={color}
-                            numberOfLines={1}
-                            maxFontSizeMultiplier={MAX_LABEL_SCALE}
-                        >
+                        <Text variant="caption" isBold color={color} numberOfLines={1}>
                             {getText(`project.tabs.${routeName}`)}
                         </Text>
                     </Touchable>
@@ -56,9 +48,9 @@ const styles = StyleSheet.create({
     bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
     // A pane that extends under the left inset passes behind the rail.
     rail: { zIndex: 1, paddingTop: spacing.xs, backgroundColor: colors.surface },
-    tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
-    barTab: { paddingVertical: 6 },
-    railTab: { width: 76, maxHeight: 72 },
+    tab: { alignItems: 'center', justifyContent: 'center', gap: 2 },
+    barTab: { flexGrow: 1, paddingVertical: 6 },
+    railTab: { flex: 1, minWidth: 76, maxHeight: 72, paddingHorizontal: spacing.xs },
     iconFrame: {
         paddingVertical: spacing.xs,
         paddingHorizontal: spacing.lg,

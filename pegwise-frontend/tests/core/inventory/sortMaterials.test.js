@@ -12,3 +12,9 @@ test.each([
 ])('sorting by %s gives %j', (sortKey, expectedCodes) => {
     expect(sortMaterials(MATERIALS, sortKey).map(({ color }) => color.code)).toEqual(expectedCodes);
 });
+
+test('sorting by label ignores the prefix of the code', () => {
+    const materials = [{ color: { code: '80-15200', label: '200' } }, { color: { code: '80-19061', label: '61' } }];
+
+    expect(sortMaterials(materials, 'label').map(({ color }) => color.label)).toEqual(['61', '200']);
+});
