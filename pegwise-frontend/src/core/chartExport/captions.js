@@ -1,4 +1,5 @@
 import { getBoard, getBoardCount } from '../boards/boardLayout.js';
+import { getSum } from '../math/getSum.js';
 import { getBoardNumberRanges, getBoardRegion } from './pegGrid.js';
 
 const MAX_LISTED_RANGE_COUNT = 4;
@@ -51,7 +52,7 @@ export function getRegionPosition(project, region, getText) {
 
 /** Returns "612 beads · 7 colors" for the result of `countBeads`. */
 export function getMaterialsCaption(materials, getText) {
-    const beadCount = materials.reduce((sum, material) => sum + material.beadCount, 0);
+    const beadCount = getSum(materials.map((material) => material.beadCount));
     return joinCaption([
         getText('common.beadCount', { count: beadCount }),
         getText('common.colorCount', { count: materials.length }),

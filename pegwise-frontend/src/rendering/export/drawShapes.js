@@ -8,7 +8,7 @@ import { measureTextWidth } from '../measureTextWidth.js';
 // Text is laid out at this size and then scaled, because glyph metrics are rounded at small font sizes.
 const LAYOUT_FONT_SIZE = 64;
 const UNWRAPPED_WIDTH = 100_000;
-const ANCHOR_FRACTIONS = { start: 0, end: 1 };
+const ANCHOR_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 const LABELS_PER_STEP = 500;
 
 // In a small preview, smaller labels would only wash out the colors.
@@ -59,12 +59,15 @@ function drawText(canvas, { text, x, y, fontSize, anchor, isBold, color }, { fon
     paragraph.dispose();
 }
 
-function drawLabels(canvas, { text, points, fontSize, color }, { labelTypeface }) {
+function drawLabels(canvas, { text, points, fontSize, anchor, color }, { labelTypeface }) {
     const font = Skia.Font(labelTypeface, LAYOUT_FONT_SIZE);
     const paint = createFillPaint(color);
     const scale = fontSize / LAYOUT_FONT_SIZE;
     canvas.scale(scale, scale);
-    canvas.translate(-measureTextWidth(font, text) / 2, getCenteredBaseline(0, LAYOUT_FONT_SIZE));
+    canvas.translate(
+        -ANCHOR_FRACTIONS[anchor] * measureTextWidth(font, text),
+        getCenteredBaseline(0, LAYOUT_FONT_SIZE),
+    );
     points.forEach(({ x, y }) => canvas.drawText(text, x / scale, y / scale, paint, font));
     paint.dispose();
     font.dispose();

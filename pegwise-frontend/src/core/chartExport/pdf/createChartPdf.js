@@ -25,6 +25,22 @@ async function formatPart(plan, firstPageIndex, scheduler) {
 }
 
 /**
+ * Prints `pageMarkups` and appends one sheet for each to `mergedPdf`. When the print engine returns another number of
+ * sheets, it has added a blank one or ignored a page break, so each page is printed alone and its first sheet is kept.
+ */
+async function appendPages(mergedPdf, pageMarkups, printPages) {
+    const partPdf = await printPages(pageMarkups);
+    if (pageMarkups.length === 1 || partPdf.getPageCount() === pageMarkups.length) {
+        const pages = await mergedPdf.copyPages(partPdf, [...pageMarkups.keys()]);
+        pages.forEach((page) => mergedPdf.addPage(page));
+        return;
+    }
+    for (const pageMarkup of pageMarkups) {
+        await appendPages(mergedPdf, [pageMarkup], printPages);
+    }
+}
+
+/**
  * Returns the bytes of the PDF for `plan` (see `planPdf`). `printHtml({ html, width, height })` resolves to the bytes of
  * `html` printed on paper of that size in points. A long document is printed in parts, which are then merged.
  */
@@ -36,14 +52,16 @@ export async function createChartPdf(plan, { printHtml, signal, onProgress }) {
     // Asks PDF viewers to preselect 100% instead of "fit to page".
     mergedPdf.catalog.getOrCreateViewerPreferences().setPrintScaling(PrintScaling.None);
 
+    async function printPages(pageMarkups) {
+        const partBytes = await printHtml({ html: formatDocument(plan, pageMarkups), ...paperPoints });
+        assertNotAborted(signal);
+        return PDFDocument.load(partBytes);
+    }
+
     let printedPageCount = 0;
     while (printedPageCount < plan.pages.length) {
         const pageMarkups = await formatPart(plan, printedPageCount, scheduler);
-        const partBytes = await printHtml({ html: formatDocument(plan, pageMarkups), ...paperPoints });
-        assertNotAborted(signal);
-        const partPdf = await PDFDocument.load(partBytes);
-        const partPages = await mergedPdf.copyPages(partPdf, partPdf.getPageIndices());
-        partPages.forEach((page) => mergedPdf.addPage(page));
+        await appendPages(mergedPdf, pageMarkups, printPages);
         printedPageCount += pageMarkups.length;
     }
     return mergedPdf.save({ useObjectStreams: false });

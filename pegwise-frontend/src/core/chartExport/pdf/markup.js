@@ -27,11 +27,11 @@ const SHAPE_FORMATTERS = {
         `text-anchor="${anchor}" font-weight="${isBold ? 'bold' : 'normal'}" xml:space="preserve">` +
         `${escapeText(text)}</text>`,
 
-    labels({ text, points, fontSize, color }) {
+    labels({ text, points, fontSize, anchor, color }) {
         const content = escapeText(text);
         return (
             `<g transform="translate(0 ${roundLength(getCenteredBaseline(0, fontSize))})" ` +
-            `font-size="${roundLength(fontSize)}" fill="${color}" text-anchor="middle" font-weight="bold">` +
+            `font-size="${roundLength(fontSize)}" fill="${color}" text-anchor="${anchor}" font-weight="bold">` +
             `${points.map(({ x, y }) => `<text x="${x}" y="${y}">${content}</text>`).join('')}</g>`
         );
     },

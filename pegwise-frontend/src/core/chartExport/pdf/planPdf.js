@@ -12,8 +12,8 @@ import { CHECK_RULER_MM, getPrintScale } from './printScale.js';
 
 export const MAX_PAGE_COUNT = 1000;
 
-// The range of the cell size when a chart is fitted to the page.
-const MIN_FITTED_CELL_MM = 3;
+/** The cell size at which a label of three characters is about 5 pt. A fitted board is tiled instead of going below it. */
+export const MIN_READABLE_CELL_MM = 4.5;
 const MAX_FITTED_CELL_MM = 9;
 
 // The ink coverage of a black bead in a black-and-white chart. It falls with the square of a bead's darkness.
@@ -52,7 +52,7 @@ function planBoardPages({ project, pegGrid, paper, boardIndex }, { actualCellSiz
     if (actualSizeRegions) {
         return { regions: actualSizeRegions, cellSize: actualCellSize, isActualSize: true };
     }
-    const regions = splitAtCellSize(MIN_FITTED_CELL_MM);
+    const regions = splitAtCellSize(MIN_READABLE_CELL_MM);
     const fittedSizes = regions.map(({ width, height }) => Math.min(area.width / width, area.height / height));
     return { regions, cellSize: Math.min(MAX_FITTED_CELL_MM, ...fittedSizes), isActualSize: false };
 }
@@ -80,7 +80,7 @@ export function planPdf(
 
     const countedPattern =
         boardIndex === null ? pegGrid : extractRegionPattern(pegGrid, getBoardRegion(project, boardIndex));
-    const materials = sortMaterials(countBeads(countedPattern), 'code');
+    const materials = sortMaterials(countBeads(countedPattern), 'label');
     const materialPages = planMaterialPages(materials, paper);
     const { regions, ...scaleFields } = planBoardPages(source, {
         actualCellSize: isActualSize ? project.pegPitchMm * printScale : null,

@@ -79,7 +79,7 @@ export function layoutChartImage(plan, { region, pattern }) {
             rulerFontSize: RULER_FONT_SIZE,
             accentColor: INK_COLORS.accent,
         }),
-        createMaterialTable(sortMaterials(materials, 'code'), {
+        createMaterialTable(sortMaterials(materials, 'label'), {
             x: MARGIN,
             y: tableY,
             width: width - 2 * MARGIN,

@@ -43,12 +43,11 @@ function createEntry({ color: { hex, label }, beadCount }, formatNumber) {
             maxWidth: SWATCH.width - TEXT_GAP,
             color: getLabelColor(hex),
         }),
-        createText(`×${formatNumber(beadCount)}`, {
-            x: SWATCH.width + TEXT_GAP,
-            y: BASELINE,
+        createLabels(`×${formatNumber(beadCount)}`, {
+            points: [{ x: SWATCH.width + TEXT_GAP, y: MATERIAL_ROW_HEIGHT / 2 }],
             fontSize: FONT_SIZE,
             maxWidth: ENTRY_WIDTH - SWATCH.width - 2 * TEXT_GAP,
-            isBold: true,
+            anchor: 'start',
         }),
     ];
 }

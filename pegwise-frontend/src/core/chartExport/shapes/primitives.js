@@ -49,9 +49,12 @@ export function createText(
     return { type: 'text', text, x, y, fontSize: fitFontSize(text, fontSize, maxWidth), anchor, isBold, color };
 }
 
-/** A short bold ASCII `text`, centered on each `{ x, y }` of `points`. */
-export function createLabels(text, { points, fontSize, maxWidth = Infinity, color = INK_COLORS.text }) {
-    return { type: 'labels', text, points, fontSize: fitFontSize(text, fontSize, maxWidth), color };
+/** A short bold `text` in Latin characters, vertically centered on each `{ x, y }` of `points`. It needs no font fallback. */
+export function createLabels(
+    text,
+    { points, fontSize, maxWidth = Infinity, anchor = 'middle', color = INK_COLORS.text },
+) {
+    return { type: 'labels', text, points, fontSize: fitFontSize(text, fontSize, maxWidth), anchor, color };
 }
 
 /** `pathData` is SVG path data. A `null` color paints nothing. */

@@ -8,15 +8,22 @@ function planProject(fields, options) {
     return planPdf(createDenseProject(fields), { localization: createLocalization('en'), paperSize: 'a4', ...options });
 }
 
-/** Returns a `printHtml` whose blank pages are as many points wide as their page number. */
-function createPrinter() {
+/** Returns a `printHtml` whose sheets are as many points wide as their page number. */
+function createPrinter({ hasExtraSheets = false } = {}) {
     return jest.fn(async ({ html }) => {
         const pdf = await PDFDocument.create();
         for (const [, pageNumber] of html.matchAll(/Page (\d+) of/g)) {
             pdf.addPage([Number(pageNumber), 100]);
+            if (hasExtraSheets) {
+                pdf.addPage();
+            }
         }
         return pdf.save();
     });
+}
+
+async function listPageNumbers(bytes) {
+    return (await PDFDocument.load(bytes)).getPages().map((page) => page.getWidth());
 }
 
 test('a long PDF is printed in several parts', async () => {
@@ -30,8 +37,15 @@ test('a long PDF is printed in several parts', async () => {
 test('the parts are merged in page order', async () => {
     const bytes = await createChartPdf(planProject({ size: 145 }), { printHtml: createPrinter() });
 
-    const pageNumbers = (await PDFDocument.load(bytes)).getPages().map((page) => page.getWidth());
-    expect(pageNumbers).toEqual(Array.from({ length: 26 }, (_, pageIndex) => pageIndex + 1));
+    expect(await listPageNumbers(bytes)).toEqual(Array.from({ length: 26 }, (_, pageIndex) => pageIndex + 1));
+});
+
+test('a blank sheet that the print engine adds after each page is dropped', async () => {
+    const printHtml = createPrinter({ hasExtraSheets: true });
+
+    const bytes = await createChartPdf(planProject({ size: 30 }), { printHtml });
+
+    expect(await listPageNumbers(bytes)).toEqual([1, 2, 3, 4, 5]);
 });
 
 test('the densest pages keep every print call under 5 MB', async () => {

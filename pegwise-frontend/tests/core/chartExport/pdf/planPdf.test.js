@@ -1,3 +1,4 @@
+import { getBrandColors } from '../../../../src/core/catalog/getBrandColors.js';
 import { planPdf } from '../../../../src/core/chartExport/pdf/planPdf.js';
 import { createDenseProject } from '../../../support/createDenseProject.js';
 
@@ -33,6 +34,19 @@ test('a mini board fits one page at actual size', () => {
     expect(listPageKinds(plan)).toEqual(['cover', 'board']);
 });
 
+test('a fitted mini board has cells of at least 6 mm', () => {
+    expect(planProject({ size: 57, boardW: 57, boardH: 57, pegPitchMm: 2.69 }).cellSize).toBeGreaterThanOrEqual(6);
+});
+
+test('the cover sorts materials by the label that the cells show', () => {
+    const colors = getBrandColors('perler-midi');
+    const palette = ['646', '208', '04'].map((label) => colors.find((color) => color.label === label));
+
+    const { materials } = planProject({ size: 2, brandId: 'perler-midi', palette });
+
+    expect(materials.map(({ color }) => color.label)).toEqual(['04', '208', '646']);
+});
+
 test('a board that is too large for the page is tiled', () => {
     expect(planProject({ size: 100, boardW: 100, boardH: 100 }, { isActualSize: true }).pages).toHaveLength(1 + 9);
 });
@@ -47,6 +61,7 @@ test.each([
     { boardW: 19, boardH: 19 },
     { boardW: 20, boardH: 20 },
     { boardW: 35, boardH: 35 },
+    { boardW: 20, boardH: 40 },
     { boardW: 100, boardH: 4 },
 ])('600 × 600 on boards of $boardW × $boardH stays within 1,000 pages', (board) => {
     const { pages } = planProject({ size: 600, ...board }, { isActualSize: true });

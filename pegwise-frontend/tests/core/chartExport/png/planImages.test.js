@@ -18,6 +18,14 @@ test.each([
     expect(width * height).toBeLessThanOrEqual(32_000_000);
 });
 
+test.each([
+    { style: 'chart', size: 29, expectedPixels: 48 },
+    { style: 'chart', size: 100, expectedPixels: 32 },
+    { style: 'beads', size: 100, expectedPixels: 20 },
+])('a $style image of $size cells a side has $expectedPixels pixels per cell', ({ style, size, expectedPixels }) => {
+    expect(measureFirstImage({ size }, { style }).cellPixels).toBe(expectedPixels);
+});
+
 test('a whole chart with unreadable labels has no size', () => {
     expect(measureFirstImage({ size: 300 })).toBeNull();
 });
