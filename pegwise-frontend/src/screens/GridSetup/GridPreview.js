@@ -11,6 +11,16 @@ import { usePreviewPlacement } from './usePreviewPlacement.js';
 const INLINE_HEIGHT_FRACTION = 0.27;
 const MILLIMETERS_PER_CENTIMETER = 10;
 
+function BadgeGroup({ labels }) {
+    return (
+        <View style={styles.badges}>
+            {labels.map((label) => (
+                <Badge key={label} label={label} tone="accent" isSmall />
+            ))}
+        </View>
+    );
+}
+
 /**
  * The pattern above its size in cells, beads, boards and centimeters. `layout` has the grid and board fields.
  * `children` float over the pattern.
@@ -44,9 +54,9 @@ export default function GridPreview({ pattern, layout, beadCountText, hasBoardLi
                 {children}
             </View>
             <View accessible role="summary" aria-label={badgeLabels.join(', ')} style={styles.badges}>
-                {badgeLabels.map((label) => (
-                    <Badge key={label} label={label} tone="accent" isSmall />
-                ))}
+                {/* A narrow card wraps between the two groups, so that no badge is alone on its line. */}
+                <BadgeGroup labels={badgeLabels.slice(0, -2)} />
+                <BadgeGroup labels={badgeLabels.slice(-2)} />
             </View>
         </Card>
     );
@@ -57,5 +67,5 @@ const styles = StyleSheet.create({
     pane: { flex: 1 },
     pinned: { flex: 1, borderRadius: 0 },
     fill: { flex: 1 },
-    badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
+    badges: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
 });

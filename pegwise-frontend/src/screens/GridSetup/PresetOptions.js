@@ -69,7 +69,7 @@ export default function PresetOptions({ draft, presetPatterns, colorCount, onSel
 
 const styles = StyleSheet.create({
     option: { flexGrow: 1, justifyContent: 'flex-start', gap: spacing.xs, paddingVertical: spacing.xs },
-    texts: { marginHorizontal: -spacing.xs },
+    texts: { marginHorizontal: -spacing.xs / 2 },
     thumbnail: {
         height: THUMBNAIL_HEIGHT,
         maxWidth: '100%',

@@ -16,6 +16,12 @@ export default function StyleAndSizeFields({ conversion, board, isFlatArtwork, p
 
     return (
         <>
+            <PresetOptions
+                draft={draft}
+                presetPatterns={presetPatterns}
+                colorCount={colorCount}
+                onSelect={selectPreset}
+            />
             {isFlatArtwork && presetId !== PRESET_IDS.flatArtwork && (
                 <Notice
                     icon={Shapes}
@@ -24,12 +30,6 @@ export default function StyleAndSizeFields({ conversion, board, isFlatArtwork, p
                     onAction={() => selectPreset(PRESET_IDS.flatArtwork)}
                 />
             )}
-            <PresetOptions
-                draft={draft}
-                presetPatterns={presetPatterns}
-                colorCount={colorCount}
-                onSelect={selectPreset}
-            />
             <GridSizeFields sizeFields={sizeFields} board={board} />
             <SegmentedControl
                 label={getText('gridSetup.fitMode')}
