@@ -106,15 +106,13 @@ const styles = StyleSheet.create({
         minHeight: sizes.touchTarget,
         flexDirection: 'row',
         alignItems: 'center',
-        justifyContent: 'space-between',
         gap: spacing.xs,
         paddingVertical: spacing.xs,
         paddingHorizontal: spacing.md,
         borderRadius: radii.input,
         backgroundColor: colors.background,
     },
-    // With `flexGrow`, Yoga would measure the field as wide as its parent, so it could not share a wrapping row.
-    texts: { flexShrink: 1 },
+    texts: { flexGrow: 1, flexShrink: 1 },
     // TalkBack skips a view whose opacity is 0.
     transparentPicker: { position: 'absolute', width: '100%', height: '100%', opacity: 0.002 },
     wheelItem: { color: colors.textPrimary },
