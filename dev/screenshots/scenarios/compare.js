@@ -1,9 +1,9 @@
-function createScenario(name, imageKind, { hasFinishedPhoto = false, runSteps } = {}) {
+function createScenario(name, imageKind, { hasFinishedPhoto = false, projectFields, runSteps } = {}) {
     return {
         name: `compare-${name}`,
         async createSeed({ createImageProject, loadImage }) {
             const images = hasFinishedPhoto ? { finishedPhotoUri: await loadImage('photos/cat.png') } : {};
-            return { projects: [await createImageProject({ images })] };
+            return { projects: [{ ...(await createImageProject({ images })), ...projectFields }] };
         },
         route: { name: 'Compare', params: { projectId: 'project', imageKind } },
         runSteps,
@@ -12,6 +12,28 @@ function createScenario(name, imageKind, { hasFinishedPhoto = false, runSteps } 
 
 export const scenarios = [
     createScenario('original', 'original'),
+    createScenario('no-original', 'original', { projectFields: { origin: 'blank', images: {} } }),
+    createScenario('unreadable-image', 'original', {
+        hasFinishedPhoto: true,
+        async runSteps({ page, getText, waitForText }) {
+            await page.evaluate(() => {
+                const { fileStore } = globalThis.preview.services;
+                const photoUri = [...fileStore.files.keys()].find((uri) => uri.includes('finishedPhoto'));
+                fileStore.writeText(photoUri, 'not an image');
+            });
+            await page.getByRole('radio', { name: getText('compare.imageKinds.finished') }).click();
+            await waitForText('compare.imageErrorTitle');
+        },
+    }),
+    createScenario('save-error', 'original', {
+        async runSteps({ page, pressButton, waitForText }) {
+            await page.evaluate(() => {
+                globalThis.preview.services.photoLibrary.saveImage = () => Promise.reject(new Error('disk is full'));
+            });
+            await pressButton('photoLibrary.save');
+            await waitForText('photoLibrary.errorTitle');
+        },
+    }),
     createScenario('no-cartoon', 'cartoon'),
     createScenario('pattern', 'pattern'),
     createScenario('no-finished-photo', 'finished'),

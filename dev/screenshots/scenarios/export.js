@@ -54,6 +54,17 @@ export const scenarios = [
             await waitForText('export.errorTitle');
         },
     }),
+    createScenario('too-many-pages', { projectFields: { widthCells: 400, pegPitchMm: 15 } }),
+    createScenario('empty-board', {
+        async createSeed({ createImageProject }) {
+            const project = await createImageProject({ pegPitchMm: 2.69 });
+            return { projects: [{ ...project, cells: project.cells.fill(0, project.boardH * project.widthCells) }] };
+        },
+        async runSteps(driver) {
+            await selectOption(driver, 'export.boards', 'oneBoard');
+            await driver.page.getByRole('textbox', { name: driver.getText('export.boardNumber') }).fill('4');
+        },
+    }),
     createScenario('png-chart', { runSteps: (driver) => selectFormat(driver, 'png') }),
     createScenario('png-beads', {
         async runSteps(driver) {
@@ -78,6 +89,14 @@ export const scenarios = [
     createScenario('project-file', {
         projectFields: { markedFraction: 0.4 },
         runSteps: (driver) => selectFormat(driver, 'projectFile'),
+    }),
+    createScenario('damaged-photo', {
+        projectFields: { finishedPhotoUri: 'missing.png' },
+        async runSteps(driver) {
+            await selectFormat(driver, 'projectFile');
+            await driver.pressButton('export.share.projectFile');
+            await driver.waitForText('export.errorTitle');
+        },
     }),
     createScenario('empty', {
         async createSeed({ createImageProject }) {

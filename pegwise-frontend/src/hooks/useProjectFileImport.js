@@ -10,6 +10,7 @@ import { ProjectFileError } from '../core/project/projectFile/ProjectFileError.j
 import { MAX_PROJECT_FILE_MEGABYTES } from '../core/project/projectFile/projectFileFormat.js';
 import { addProjectFromFile } from '../storage/addProjectFromFile.js';
 import { resetToRoute } from '../utilities/resetToRoute.js';
+import { waitForIndicator } from './useBlockingAction.js';
 import { useProjectLimit } from './useProjectLimit.js';
 
 /** Returns `importProjectFile()`, which lets the user pick a project file and then opens it or explains the error. */
@@ -34,6 +35,7 @@ export function useProjectFileImport() {
 
     async function openFile(uri) {
         setIsImporting(true);
+        await waitForIndicator();
         const projectId = uuid.v4();
         await addProjectFromFile(uri, { projectId, fileStore, imageDecoder, addProject }).finally(() =>
             fileStore.deleteFile(uri),

@@ -1,27 +1,14 @@
-import { ImageError } from '../core/image/ImageError.js';
+import { assertProjectFileImage } from '../core/project/projectFile/assertProjectFileImage.js';
 import { parseProjectFile } from '../core/project/projectFile/parseProjectFile.js';
 import { ProjectFileError } from '../core/project/projectFile/ProjectFileError.js';
 import { assertProjectFileSize } from '../core/project/projectFile/projectFileFormat.js';
 import { createTemporaryUri } from '../utilities/createTemporaryUri.js';
-
-// An image is decoded only to validate it.
-const VALIDATION_MAX_DIMENSION = 16;
 
 // iOS rejects the read of a file that is not text, such as a photo picked by mistake.
 function readFileText(uri, fileStore) {
     return fileStore.readText(uri).catch((error) => {
         throw new ProjectFileError('unrecognized', `uri must be a text file, received ${uri}`, { cause: error });
     });
-}
-
-async function assertDecodableImage(uri, field, imageDecoder) {
-    try {
-        await imageDecoder.decodeImage(uri, { maxDimension: VALIDATION_MAX_DIMENSION });
-    } catch (error) {
-        throw error instanceof ImageError
-            ? new ProjectFileError('unrecognized', `the image of ${field} must be decodable`, { cause: error })
-            : error;
-    }
 }
 
 /**
@@ -37,7 +24,7 @@ export async function addProjectFromFile(uri, { projectId, fileStore, imageDecod
         for (const [field, { base64, extension }] of Object.entries(images)) {
             imageUris[field] = createTemporaryUri(fileStore, extension);
             fileStore.writeBase64(imageUris[field], base64);
-            await assertDecodableImage(imageUris[field], field, imageDecoder);
+            await assertProjectFileImage(imageUris[field], imageDecoder);
         }
         await addProject(project, imageUris);
     } finally {

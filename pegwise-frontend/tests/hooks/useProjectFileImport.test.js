@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTestProject, formatPatternRows } from '../support/createTestProject.js';
-import { pressButton } from '../support/interactions.js';
+import { fireLayout, pressButton } from '../support/interactions.js';
 import { createProjectFileText } from '../support/projectFileFixture.js';
 import { renderApp } from '../support/renderApp.js';
+import { encodeTestImage } from '../support/testImages.js';
 
 const openNewSource = (options) => renderApp({ route: { name: 'NewSource' }, ...options });
 const listFiles = ({ services }) => [...services.fileStore.files.keys()];
@@ -69,6 +70,37 @@ test('a file with a truncated image is not recognized and changes nothing', asyn
 
     expect(await screen.findByText('File not recognized')).toBeOnTheScreen();
     expect(listFiles(app)).toEqual(previousFiles);
+});
+
+test('a file with an image larger than the app stores is not recognized', async () => {
+    const app = await openNewSource();
+    const source = Buffer.from(encodeTestImage({ width: 4097, height: 1 })).toString('base64');
+
+    await importFile(
+        app,
+        createProjectFileText(({ images }) => Object.assign(images, { source })),
+    );
+
+    expect(await screen.findByText('File not recognized')).toBeOnTheScreen();
+});
+
+test.each([
+    ['Colors', 'Z99'],
+    ['BuildBoard', 'Z99'],
+    ['GridSetup', 'Easy to build'],
+])('%s opens a file with an unknown color, preset and build position', async (routeName, expectedText) => {
+    const app = await openNewSource();
+    const text = createProjectFileText(({ project }) => {
+        Object.assign(project.palette[1], { code: 'Z99', label: 'Z99' });
+        project.conversionOptions.presetId = 'unknown';
+        project.buildPosition = { boardIndex: 99, colorCode: 'unknown', rowIndex: 99 };
+    });
+    await importFile(app, text);
+
+    await app.openRoute(routeName, { projectId: await waitForProjectId(app) });
+    await fireLayout();
+
+    expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
 });
 
 test('a newer version says to update the app', async () => {

@@ -5,6 +5,7 @@ import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
 import { useSettings } from '../../contexts/SettingsContext.js';
 import { PAPER_SIZES } from '../../core/chartExport/pdf/paper.js';
+import { MIN_READABLE_CELL_MM } from '../../core/chartExport/pdf/planPdf.js';
 import { IMAGE_STYLES } from '../../core/chartExport/png/planImages.js';
 import BoardNumberRow from './BoardNumberRow.js';
 import PickerRow from './PickerRow.js';
@@ -20,6 +21,7 @@ export default function ChartOptions({ options, boardBeadCounts, onChange }) {
     const isPdf = options.format === 'pdf';
     const scopes = SCOPES_BY_FORMAT[options.format];
     const boardCount = boardBeadCounts.length;
+    const hasSmallLabels = options.isActualSize && project.pegPitchMm < MIN_READABLE_CELL_MM;
 
     return (
         <ListCard>
@@ -60,7 +62,7 @@ export default function ChartOptions({ options, boardBeadCounts, onChange }) {
             {isPdf && (
                 <SwitchRow
                     title={getText('export.actualSize')}
-                    subtitle={getText('export.actualSizeHint')}
+                    subtitle={getText(hasSmallLabels ? 'export.smallLabelsHint' : 'export.actualSizeHint')}
                     value={options.isActualSize}
                     onChange={(isActualSize) => onChange({ isActualSize })}
                 />

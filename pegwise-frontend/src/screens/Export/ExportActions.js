@@ -53,12 +53,12 @@ export default function ExportActions({ project, format, plan, isBlocked }) {
                 ref={shareButtonRef}
                 label={getText(`export.share.${fileKind}`)}
                 icon={Share}
-                isLoading={actions.isPending}
                 style={styles.shareButton}
                 onPress={() => actions.shareExport(measureShareButton)}
             />
             {actions.isPending && (
                 <ProgressDialog
+                    isImmediate
                     title={getText(`export.progress.${fileKind}`)}
                     progress={actions.progress}
                     onCancel={actions.cancelExport}

@@ -8,6 +8,9 @@ import { resetToRoute } from '../../utilities/resetToRoute.js';
 import PagePreview from './PagePreview.js';
 import ProjectFilePreview from './ProjectFilePreview.js';
 
+const INLINE_HEIGHT = 256;
+const NARROW_INLINE_HEIGHT = 212;
+
 function BlockerState({ blocker, projectId, onSelectAllBoards }) {
     const navigation = useNavigation();
     const { getText } = useLocalization();
@@ -26,9 +29,12 @@ function BlockerState({ blocker, projectId, onSelectAllBoards }) {
 /** Shows what the export will contain, or the `blocker` that prevents it. */
 export default function ExportPreview({ project, format, preview, blocker, onOpenPage, onSelectAllBoards }) {
     const { isTwoPane, isNarrow } = useLayout();
+    const height = isNarrow ? NARROW_INLINE_HEIGHT : INLINE_HEIGHT;
+    // The frame grows with a blocker's text, which keeps its button visible at large font sizes.
+    const inlineSize = blocker ? { minHeight: height } : { height };
 
     return (
-        <View style={isTwoPane ? styles.pane : [styles.inlineFrame, isNarrow && styles.shortFrame]}>
+        <View style={isTwoPane ? styles.pane : [styles.inlineFrame, inlineSize]}>
             {blocker && <BlockerState blocker={blocker} projectId={project.id} onSelectAllBoards={onSelectAllBoards} />}
             {preview && <PagePreview key={format} preview={preview} onOpenPage={onOpenPage} />}
             {format === 'projectFile' && <ProjectFilePreview project={project} />}
@@ -40,10 +46,8 @@ const styles = StyleSheet.create({
     // Pages scroll to the edges of the pane, through its padding.
     pane: { flex: 1, margin: -spacing.lg, marginBottom: -spacing.sm },
     inlineFrame: {
-        height: 256,
         overflow: 'hidden',
         borderRadius: radii.card,
         backgroundColor: colors.canvasBackground,
     },
-    shortFrame: { height: 212 },
 });

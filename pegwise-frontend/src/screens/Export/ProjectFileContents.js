@@ -5,12 +5,14 @@ import Notice from '../../components/Notice.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { countProgress } from '../../core/boards/countProgress.js';
 import { getProgressPercent } from '../../core/boards/getProgressPercent.js';
-import { PROJECT_IMAGE_FIELDS } from '../../core/project/projectSchema.js';
+
+// The crop is in the file too, but the user sees it as part of the original photo.
+const COUNTED_IMAGE_FIELDS = ['sourceUri', 'cartoonUri', 'finishedPhotoUri'];
 
 export default function ProjectFileContents({ project }) {
     const { getText, formatNumber } = useLocalization();
     const counts = useMemo(() => countProgress(project), [project]);
-    const imageCount = PROJECT_IMAGE_FIELDS.filter((field) => project[field]).length;
+    const imageCount = COUNTED_IMAGE_FIELDS.filter((field) => project[field]).length;
 
     return (
         <>

@@ -3,9 +3,10 @@ import uuid from 'react-native-uuid';
 import { useDialog } from '../../contexts/DialogContext.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
+import { ProjectFileError } from '../../core/project/projectFile/ProjectFileError.js';
 import { MAX_PROJECT_FILE_MEGABYTES } from '../../core/project/projectFile/projectFileFormat.js';
 import { isAbortError } from '../../core/scheduling/abortError.js';
-import { useCancellableAction } from '../../hooks/useCancellableAction.js';
+import { useBlockingAction } from '../../hooks/useBlockingAction.js';
 import { usePhotoLibrary } from '../../hooks/usePhotoLibrary.js';
 import { useProjectImageUris } from './useProjectImageUris.js';
 import { encodePng, writeExportFile } from './writeExportFile.js';
@@ -32,7 +33,7 @@ export function useExportActions({ project, fileKind, plan }) {
     const { getText } = useLocalization();
     const { showMessage } = useDialog();
     const { savePng } = usePhotoLibrary();
-    const { runAction, cancelAction, isPending, progress } = useCancellableAction();
+    const { runAction, cancelAction, isPending, progress } = useBlockingAction();
     const imageUris = useProjectImageUris(project);
     const prepareDirectory = useExportDirectory();
     const request = { fileKind, project, plan, imageUris, services };
@@ -45,10 +46,10 @@ export function useExportActions({ project, fileKind, plan }) {
             await deliverFile(uri, type);
         } catch (error) {
             if (!isAbortError(error)) {
-                const messageKey = error.code === 'tooLarge' ? 'export.tooLargeMessage' : 'export.errorMessage';
+                const code = error instanceof ProjectFileError ? error.code : 'unknown';
                 showMessage({
                     title: getText('export.errorTitle'),
-                    message: getText(messageKey, { megabytes: MAX_PROJECT_FILE_MEGABYTES }),
+                    message: getText(`export.errorMessages.${code}`, { megabytes: MAX_PROJECT_FILE_MEGABYTES }),
                 });
             }
         }

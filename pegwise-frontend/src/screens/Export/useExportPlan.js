@@ -2,9 +2,10 @@ import { getLocales } from 'expo-localization';
 import { useMemo, useState } from 'react';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useSettings } from '../../contexts/SettingsContext.js';
-import { countBoardProgress } from '../../core/boards/countProgress.js';
+import { getCurrentBoardIndex } from '../../core/boards/buildPosition.js';
 import { getRegionPaperSize } from '../../core/chartExport/pdf/paper.js';
 import { planExport } from '../../core/chartExport/planExport.js';
+import { useBuildProgress } from '../../hooks/useBuildProgress.js';
 import { createPreview } from './createPreview.js';
 
 const DEFAULT_CHOICES = {
@@ -20,13 +21,10 @@ const DEFAULT_CHOICES = {
 export function useExportPlan(project) {
     const localization = useLocalization();
     const { paperSize, checkRulerMm } = useSettings().settings;
-    const boardBeadCounts = useMemo(() => countBoardProgress(project).beadCounts, [project]);
+    const buildProgress = useBuildProgress();
     const [choices, setChoices] = useState(() => ({
         ...DEFAULT_CHOICES,
-        boardIndex: Math.max(
-            0,
-            boardBeadCounts.findIndex((beadCount) => beadCount > 0),
-        ),
+        boardIndex: getCurrentBoardIndex(project, buildProgress),
     }));
 
     const options = useMemo(
@@ -40,5 +38,5 @@ export function useExportPlan(project) {
     const preview = useMemo(() => plan && createPreview(options.format, plan), [options.format, plan]);
     const updateOptions = (fields) => setChoices((previousChoices) => ({ ...previousChoices, ...fields }));
 
-    return { options, updateOptions, boardBeadCounts, plan, preview, blocker };
+    return { options, updateOptions, boardBeadCounts: buildProgress.beadCounts, plan, preview, blocker };
 }

@@ -3,10 +3,10 @@ import { createChartPdf } from '../../core/chartExport/pdf/createChartPdf.js';
 import { getImageFileName } from '../../core/chartExport/png/getImageFileName.js';
 import { writeImageArchive } from '../../core/chartExport/png/writeImageArchive.js';
 import { PROJECT_FILE_SUFFIX } from '../../core/project/projectFile/projectFileFormat.js';
-import { serializeProjectFile } from '../../core/project/projectFile/serializeProjectFile.js';
 import { assertNotAborted } from '../../core/scheduling/abortError.js';
 import { encodeExportImage } from '../../rendering/export/encodeExportImage.js';
 import { loadChartFonts } from '../../rendering/export/loadChartFonts.js';
+import { writeProjectFile } from './writeProjectFile.js';
 
 // A request is `{ fileKind, project, plan, imageUris, services, signal, onProgress }`.
 
@@ -36,16 +36,6 @@ async function writeZip(uri, { plan, services, signal, onProgress }) {
         signal,
         onProgress,
     });
-}
-
-async function writeProjectFile(uri, { project, imageUris, services: { fileStore }, onProgress }) {
-    const fields = Object.keys(imageUris);
-    const base64ByField = {};
-    for (const field of fields) {
-        onProgress((fields.indexOf(field) + 1) / (fields.length + 1));
-        base64ByField[field] = await fileStore.readBase64(imageUris[field]);
-    }
-    fileStore.writeText(uri, serializeProjectFile(project, base64ByField));
 }
 
 const FILE_KINDS = {

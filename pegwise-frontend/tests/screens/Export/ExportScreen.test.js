@@ -7,6 +7,7 @@ import { createTestProject } from '../../support/createTestProject.js';
 import { fireLayout, pressButton, resizeWindow, selectPickerOption } from '../../support/interactions.js';
 import { renderApp } from '../../support/renderApp.js';
 import { decodePixels } from '../../support/skia.js';
+import { encodeTestImage } from '../../support/testImages.js';
 
 // Three boards, of which the second is empty.
 const THREE_BOARDS = { rows: [`1${'.'.repeat(21)}4`], boardW: 11, boardH: 11 };
@@ -97,6 +98,15 @@ describe('PDF chart', () => {
         expect(screen.getByLabelText('Board number')).toHaveDisplayValue('3');
     });
 
+    test('One board starts on the board being built', async () => {
+        const buildPosition = { boardIndex: 2, colorCode: null, rowIndex: null };
+        await openExport(createTestProject({ ...THREE_BOARDS, buildPosition }));
+
+        await selectPickerOption('Boards', 'One board');
+
+        expect(screen.getByLabelText('Board number')).toHaveDisplayValue('3');
+    });
+
     test('an empty board cannot be exported', async () => {
         await openExport();
 
@@ -133,6 +143,7 @@ describe('PDF chart', () => {
         });
 
         await pressButton('Share PDF');
+        await waitFor(() => expect(services.printing.printToFile).toHaveBeenCalled());
         await pressButton('Cancel');
         finishPrinting();
         await act(() => services.printing.printToFile.mock.results[0].value);
@@ -228,4 +239,36 @@ test('a sample that was never changed exports a project file that opens', async 
     const { bytes } = await shareFile(services, 'Share project file');
 
     expect(parseProjectFile(new TextDecoder().decode(bytes), 'new-id').project.name).toBe('Strawberry');
+});
+
+test('the progress dialog is on screen before a project file is serialized', async () => {
+    const { services } = await openExport();
+    selectFormat('Project file');
+    const { writeText } = services.fileStore;
+    let isDialogVisible = false;
+    jest.spyOn(services.fileStore, 'writeText').mockImplementation((uri, text) => {
+        isDialogVisible = screen.queryByText('Creating your project file…') !== null;
+        writeText(uri, text);
+    });
+
+    await shareFile(services, 'Share project file');
+
+    expect(isDialogVisible).toBe(true);
+});
+
+test.each([
+    ['truncated', (files, uri) => files.set(uri, files.get(uri).slice(0, -20))],
+    ['missing', (files, uri) => files.delete(uri)],
+])('a project with a %s photo is not shared as a backup', async (_, damageFile) => {
+    const images = { finishedPhotoUri: encodeTestImage({ width: 8, height: 8 }) };
+    const { services } = await openExport({ ...createTestProject(), images });
+    const { files } = services.fileStore;
+    const photoUri = [...files.keys()].find((uri) => uri.includes('finishedPhoto'));
+    damageFile(files, photoUri);
+    selectFormat('Project file');
+
+    await pressButton('Share project file');
+
+    expect(await screen.findByText(/Part of this project is damaged/)).toBeOnTheScreen();
+    expect(services.sharing.shareFile).not.toHaveBeenCalled();
 });

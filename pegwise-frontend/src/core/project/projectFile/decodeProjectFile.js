@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { isCatalogKit } from '../../catalog/kits.js';
-import { projectSchema } from '../projectSchema.js';
+import { importedProjectSchema } from './importedProjectSchema.js';
 import { ProjectFileError } from './ProjectFileError.js';
 import {
     binaryFieldsCodec,
@@ -31,7 +30,11 @@ const imageSchema = z
 
 const bodySchema = z
     .object({
-        project: binaryFieldsCodec.extend({ createdAt: timestampSchema, updatedAt: timestampSchema }),
+        project: binaryFieldsCodec.extend({
+            createdAt: timestampSchema,
+            updatedAt: timestampSchema,
+            hasPaidCartoon: z.boolean().default(false),
+        }),
         images: z.object(
             Object.fromEntries(Object.values(IMAGE_KEYS_BY_FIELD).map((key) => [key, imageSchema.nullable()])),
         ),
@@ -40,8 +43,6 @@ const bodySchema = z
         ({ project, images }) => project.origin !== 'image' || (images.source && images.cropped),
         'images.source and images.cropped are required when project.origin is "image"',
     );
-
-const catalogProjectSchema = projectSchema.refine(isCatalogKit, 'brandId and kitId must name a kit in the catalog');
 
 function parseValue(schema, value) {
     const result = schema.safeParse(value);
@@ -65,8 +66,11 @@ export function decodeProjectFile(content, projectId) {
 
     const body = parseValue(bodySchema, content);
     const imageEntries = Object.entries(IMAGE_KEYS_BY_FIELD).map(([field, key]) => [field, body.images[key]]);
+    // Any job id marks the cartoon as paid for. `projectId` is new, so it matches no open hold in the wallet.
+    const cartoonJobId = body.project.hasPaidCartoon && body.images.cartoon ? projectId : null;
+    const localFields = { ...LOCAL_FIELD_DEFAULTS, id: projectId, cartoonJobId };
     return {
-        project: parseValue(catalogProjectSchema, { ...body.project, ...LOCAL_FIELD_DEFAULTS, id: projectId }),
+        project: parseValue(importedProjectSchema, { ...body.project, ...localFields }),
         images: Object.fromEntries(imageEntries.filter(([, image]) => image !== null)),
     };
 }

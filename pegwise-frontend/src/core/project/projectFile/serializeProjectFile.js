@@ -31,7 +31,10 @@ export function serializeProjectFile(project, base64ByField) {
     const content = {
         format: PROJECT_FILE_FORMAT,
         version: PROJECT_FILE_VERSION,
-        project: binaryFieldsCodec.encode(omitLocalFields(project)),
+        project: binaryFieldsCodec.encode({
+            ...omitLocalFields(project),
+            hasPaidCartoon: project.cartoonJobId !== null,
+        }),
         images: Object.fromEntries(imageEntries),
     };
     decodeProjectFile(content, project.id);

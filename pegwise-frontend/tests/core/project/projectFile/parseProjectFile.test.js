@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { parseProjectFile } from '../../../../src/core/project/projectFile/parseProjectFile.js';
 import { projectSchema } from '../../../../src/core/project/projectSchema.js';
-import { formatPatternRows } from '../../../support/createTestProject.js';
+import { formatPatternRows, TEST_PALETTE } from '../../../support/createTestProject.js';
 import { createProjectFileText } from '../../../support/projectFileFixture.js';
 
 const FIXTURE_TEXT = createProjectFileText();
@@ -9,6 +9,9 @@ const FIXTURE_TEXT = createProjectFileText();
 const parseText = (text) => parseProjectFile(text, 'new-id');
 const changeProject = (fields) => createProjectFileText(({ project }) => Object.assign(project, fields));
 const changeImages = (fields) => createProjectFileText(({ images }) => Object.assign(images, fields));
+const changeColor = (fields) => createProjectFileText(({ project }) => Object.assign(project.palette[0], fields));
+const changeCrop = (fields) =>
+    createProjectFileText(({ project }) => Object.assign(project.imageAdjustments.cropRect, fields));
 const changeRoot = (fields) => createProjectFileText((content) => Object.assign(content, fields));
 
 /** Returns `'valid'`, the code of a refusal, or the unexpected error. */
@@ -101,10 +104,26 @@ test.each([
         }),
     ],
     ['an unknown brand', changeProject({ brandId: 'unknown' })],
+    ['a repeated color code', changeColor({ code: 'H7' })],
+    ['a color of another brand', changeColor({ brandId: 'hama-midi' })],
+    ['a code that is the name of an Object member', changeColor({ code: 'constructor' })],
+    ['a lab that is not that of its hex', changeColor({ lab: [1e300, 0, 0] })],
+    [
+        'a palette of 1,001 colors',
+        changeProject({
+            palette: Array.from({ length: 1001 }, (_, index) => ({ ...TEST_PALETTE[0], code: `A${index}` })),
+        }),
+    ],
+    ['a crop without area', changeCrop({ width: 0 })],
+    ['a crop outside the image', changeCrop({ x: 0.5 })],
     ['an image that is neither JPEG nor PNG', changeImages({ cartoon: btoa('<svg/>') })],
     ['a photo project without its photo', changeImages({ source: null })],
 ])('%s is unrecognized', (_, text) => {
     expect(getOutcome(text)).toBe('unrecognized');
+});
+
+test('a color that is not in the catalog is kept', () => {
+    expect(parseText(changeColor({ code: 'Z99' })).project.palette[0].code).toBe('Z99');
 });
 
 test('a newer version is reported whatever its content', () => {

@@ -1,3 +1,5 @@
+import { BRANDS } from '../../../../src/core/catalog/brands.js';
+import { getBrandColors } from '../../../../src/core/catalog/getBrandColors.js';
 import { CROPPED_IMAGE_LIMITS, SOURCE_IMAGE_LIMITS } from '../../../../src/core/image/imageLimits.js';
 import { parseProjectFile } from '../../../../src/core/project/projectFile/parseProjectFile.js';
 import { serializeProjectFile } from '../../../../src/core/project/projectFile/serializeProjectFile.js';
@@ -21,6 +23,20 @@ test('cell values above 255 survive', () => {
     const project = createDenseProject({ size: 20, colorCount: 291 });
 
     expect(parseProjectFile(serializeProjectFile(project, {}), 'new-id').project.cells[290]).toBe(291);
+});
+
+test.each(BRANDS)('every color of $id survives', ({ id: brandId }) => {
+    const palette = getBrandColors(brandId);
+
+    const text = serializeProjectFile(createTestProject({ brandId, palette }), {});
+
+    expect(parseProjectFile(text, 'new-id').project.palette).toEqual(palette);
+});
+
+test('a paid cartoon stays paid under a new job id', () => {
+    const text = serializeProjectFile(createTestProject({ cartoonJobId: 'job' }), { cartoonUri: createJpegBase64(3) });
+
+    expect(parseProjectFile(text, 'new-id').project.cartoonJobId).toBe('new-id');
 });
 
 test('cells are little-endian 16-bit values in base64', () => {
