@@ -1,10 +1,13 @@
-import { getLuma } from '../../color/packedRgb.js';
+import { getLuma, unpackRgb } from '../../color/packedRgb.js';
 import { createRamp } from '../../math/createRamp.js';
 import { NO_COLOR } from '../sampling/colorGrid.js';
 
 const CONTRAST_RADIUS = 2;
 const CONTRAST_WEIGHT = 2;
 const CENTER_WEIGHT = 3;
+const VIVID_WEIGHT = 1.5;
+// Takes the difference between the highest and the lowest channel.
+const getVividness = createRamp(90, 150);
 const getDetailLevel = createRamp(0, 20);
 // Takes the distance from the center as a fraction of the grid.
 const getCentrality = createRamp(0.55, 0.2);
@@ -26,9 +29,14 @@ function getLocalContrast({ widthCells, heightCells, colors }, x, y) {
     return Math.abs(getLuma(colors[y * widthCells + x]) - lumaSum / colorCount);
 }
 
-/** Returns the weight of a colored cell, from 1 up. The subject tends to be where cells are detailed and central. */
+/** Returns the weight of a colored cell, from 1 up. The subject tends to be where cells are detailed, central and vivid. */
 export function getSaliency(colorGrid, x, y) {
     const detailLevel = getDetailLevel(getLocalContrast(colorGrid, x, y));
     const centerDistance = Math.hypot((x + 0.5) / colorGrid.widthCells - 0.5, (y + 0.5) / colorGrid.heightCells - 0.5);
-    return (1 + CONTRAST_WEIGHT * detailLevel) * (1 + CENTER_WEIGHT * getCentrality(centerDistance));
+    const channels = unpackRgb(colorGrid.colors[y * colorGrid.widthCells + x]);
+    const vividness = getVividness(Math.max(...channels) - Math.min(...channels));
+    return (
+        (1 + CONTRAST_WEIGHT * detailLevel + VIVID_WEIGHT * vividness) *
+        (1 + CENTER_WEIGHT * getCentrality(centerDistance))
+    );
 }
