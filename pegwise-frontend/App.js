@@ -54,26 +54,26 @@ function RootStack() {
         <Stack.Navigator initialRouteName="Projects" screenOptions={getScreenOptions}>
             <Stack.Group>
                 <Stack.Screen name="Projects" component={ProjectsScreen} />
-                <Stack.Screen name="Inventory" component={InventoryScreen} />
-                <Stack.Screen name="Gallery" component={GalleryScreen} />
-                <Stack.Screen name="Settings" component={SettingsScreen} />
-                <Stack.Screen name="About" component={AboutScreen} />
-                <Stack.Screen name="Store" component={StoreScreen} />
-                <Stack.Screen name="PointHistory" component={PointHistoryScreen} />
                 <Stack.Screen name="NewSource" component={NewSourceScreen} />
                 <Stack.Screen name="Camera" component={CameraScreen} />
+                <Stack.Screen name="Gallery" component={GalleryScreen} />
                 <Stack.Screen name="ChartImport" component={ChartImportScreen} />
+                <Stack.Screen name="Inventory" component={InventoryScreen} />
+                <Stack.Screen name="Store" component={StoreScreen} />
+                <Stack.Screen name="PointHistory" component={PointHistoryScreen} />
+                <Stack.Screen name="Settings" component={SettingsScreen} />
+                <Stack.Screen name="About" component={AboutScreen} />
             </Stack.Group>
             <Stack.Group screenLayout={renderProjectRoute}>
+                <Stack.Screen name="AdjustImage" component={AdjustImageScreen} />
+                <Stack.Screen name="GridSetup" component={GridSetupScreen} />
+                <Stack.Screen name="Cartoon" component={CartoonScreen} />
                 <Stack.Screen name="Colors" component={ColorsScreen} />
-                <Stack.Screen name="Export" component={ExportScreen} />
                 <Stack.Screen name="Editor" component={EditorScreen} />
                 <Stack.Screen name="Build" component={BuildScreen} />
                 <Stack.Screen name="BuildBoard" component={BuildBoardScreen} />
                 <Stack.Screen name="Compare" component={CompareScreen} />
-                <Stack.Screen name="AdjustImage" component={AdjustImageScreen} />
-                <Stack.Screen name="GridSetup" component={GridSetupScreen} />
-                <Stack.Screen name="Cartoon" component={CartoonScreen} />
+                <Stack.Screen name="Export" component={ExportScreen} />
             </Stack.Group>
         </Stack.Navigator>
     );

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../contexts/LocalizationContext.js';
 import { colors } from '../styles/tokens.js';
 import ErrorState from './ErrorState.js';
-import Header from './Header.js';
+import ScreenHeader from './ScreenHeader.js';
 
 function ErrorFallback({ resetErrorBoundary }) {
     const { getText } = useLocalization();
 
     return (
         <View style={styles.screen}>
-            <Header title={getText('common.appName')} />
+            <ScreenHeader title={getText('common.appName')} />
             <ErrorState
                 title={getText('crash.title')}
                 message={getText('crash.message')}

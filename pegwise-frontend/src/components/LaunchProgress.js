@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../contexts/LocalizationContext.js';
 import { useDelayedAppearance } from '../hooks/useDelayedAppearance.js';
 import { colors } from '../styles/tokens.js';
-import Header from './Header.js';
 import LoadingState from './LoadingState.js';
+import ScreenHeader from './ScreenHeader.js';
 
 /** Replaces the splash screen when loading the projects is slow, as it is when their index must be rebuilt. */
 export default function LaunchProgress({ progress }) {
@@ -14,7 +14,7 @@ export default function LaunchProgress({ progress }) {
     return (
         isVisible && (
             <View style={styles.screen} onLayout={() => SplashScreen.hide()}>
-                <Header title={getText('common.appName')} />
+                <ScreenHeader title={getText('common.appName')} />
                 <LoadingState message={getText('launch.loadingProjects')} progress={progress} />
             </View>
         )

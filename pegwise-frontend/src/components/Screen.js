@@ -5,7 +5,7 @@ import { useKeyboardOwner } from '../hooks/useKeyboardOwner.js';
 import { colors } from '../styles/tokens.js';
 import AppliedInsets from './AppliedInsets.js';
 import DiagonalBackdrop from './DiagonalBackdrop.js';
-import Header from './Header.js';
+import ScreenHeader from './ScreenHeader.js';
 
 /**
  * The frame of every screen: the header, the top and side insets, and room for the keyboard. The bottom inset is left
@@ -33,7 +33,7 @@ export default function Screen({
     return (
         <KeyboardAvoidingView behavior="padding" enabled={keyboardOwner !== 'overlay'} style={styles.screen}>
             {!isHeaderHidden && (
-                <Header
+                <ScreenHeader
                     title={title}
                     subtitle={subtitle}
                     titleContent={titleContent}

@@ -9,7 +9,7 @@ import HeaderButton from './HeaderButton.js';
 import Text from './Text.js';
 
 /** The raspberry bar over the mint stripe. `titleContent` replaces the back button and the centered title. */
-export default function Header({ title, subtitle, titleContent, actions, onBack }) {
+export default function ScreenHeader({ title, subtitle, titleContent, actions, onBack }) {
     const { getText } = useLocalization();
     const { isCompactHeight } = useLayout();
     const insets = useSafeAreaInsets();
