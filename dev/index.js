@@ -1,3 +1,4 @@
+import './disablePerformanceTracks.js';
 import '@expo/metro-runtime';
 import { Platform } from 'react-native';
 
