@@ -35,6 +35,15 @@ async function createProjectsSeed({ createImageProject, language }) {
     };
 }
 
+function createGalleryProjectsSeed({ getText }) {
+    const markedFractions = { fox: 0.45, whale: 1, butterfly: 0.2, penguin: 0 };
+    return {
+        projects: Object.entries(markedFractions).map(([designId, markedFraction]) =>
+            createDesignProject(designId, { name: getText(`gallery.designs.${designId}`), markedFraction }),
+        ),
+    };
+}
+
 function createFoxSeed() {
     return { projects: [createDesignProject('fox', { name: 'Rusty' })] };
 }
@@ -47,6 +56,7 @@ function createChangedSampleSeed({ getText }) {
 
 export const scenarios = [
     { name: 'projects-list', createSeed: createProjectsSeed },
+    { name: 'projects-from-gallery', createSeed: createGalleryProjectsSeed },
     { name: 'projects-empty' },
     {
         name: 'projects-menu',

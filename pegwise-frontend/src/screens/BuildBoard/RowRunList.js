@@ -4,14 +4,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Text from '../../components/Text.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { getRowRuns } from '../../core/boards/boardRows.js';
-import { clampNumber } from '../../core/math/clampNumber.js';
 import { useFontScale } from '../../hooks/useFontScale.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { colors, sizes, spacing } from '../../styles/tokens.js';
+import { colors, spacing } from '../../styles/tokens.js';
 import RowRun from './RowRun.js';
 
-// The two step buttons beside the list.
-const MIN_HEIGHT = 2 * sizes.touchTarget;
 const MAX_WINDOW_FRACTION = 0.16;
 const TEXT_HEIGHT = 18;
 // The borders of a run and the gap below it.
@@ -23,19 +20,18 @@ const FADE_COLORS = [colors.surfaceInverse, TRANSPARENT_BACKGROUND, TRANSPARENT_
 /** Returns a height that ends inside a line, so that a longer row visibly fades out. */
 function getMaxHeight(windowHeight, fontScale) {
     const lineHeight = TEXT_HEIGHT * fontScale + LINE_SPACING;
-    const lineCount = Math.round(Math.max(MIN_HEIGHT, windowHeight * MAX_WINDOW_FRACTION) / lineHeight);
-    return Math.max(MIN_HEIGHT, lineCount * lineHeight);
+    return Math.round((windowHeight * MAX_WINDOW_FRACTION) / lineHeight) * lineHeight;
 }
 
 /** The number and the runs of the current row. It grows to fit them and never shrinks, which keeps the board still. */
-export default function RowRunList({ boardState }) {
+export default function RowRunList({ boardState, minHeight }) {
     const { getText } = useLocalization();
     const fontScale = useFontScale();
     const { height: windowHeight } = useLayout();
     const [maxContentHeight, setMaxContentHeight] = useState(0);
     const { boardPattern, isolatedCellValue, position } = boardState;
     const { rowIndex, colorCode } = position;
-    const height = clampNumber(maxContentHeight, MIN_HEIGHT, getMaxHeight(windowHeight, fontScale));
+    const height = Math.max(minHeight, Math.min(maxContentHeight, getMaxHeight(windowHeight, fontScale)));
     const fadeFraction = VERTICAL_PADDING / height;
 
     return (
