@@ -9,6 +9,6 @@ import { readChartColors } from './readChartColors.js';
 export async function recognizeChartCells(image, grid, options) {
     const { candidateColors, shouldMergeIsolatedCells, signal, onProgress } = options;
     const reading = await readChartColors(image, grid, { signal, onProgress });
-    const beadColors = matchChartColors(reading.chartColors, candidateColors);
+    const beadColors = await matchChartColors(reading.chartColors, candidateColors, { signal });
     return createChartPattern(reading, beadColors, { shouldMergeIsolatedCells, signal });
 }

@@ -12,6 +12,7 @@ test.each([
     ['a number beside every row and column', { rulerStyle: 'full', codeHeight: 0.3, figureRadius: 1 }],
     ['rulers in colored cells', { rulerStyle: 'cells', rulerColor: '#8890DD' }],
     ['rulers in white cells', { rulerStyle: 'cells', codeHeight: 0.3 }],
+    ['dashed lines around an empty margin', { lineStyle: 'dashed' }],
     ['a wide empty margin', { figureRadius: 0.2, lineStyle: 'faint' }],
     ['a checkerboard of four squares per cell', { emptyStyle: 'fineCheckerboard', lineStyle: 'none' }],
     ['a checkerboard of whole cells', { emptyStyle: 'checkerboard', lineStyle: 'none' }],

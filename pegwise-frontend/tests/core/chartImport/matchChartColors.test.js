@@ -4,22 +4,36 @@ import { CHART_COLORS } from '../../support/charts/generateChart.js';
 
 const NEARLY_RED = 0xd02a3a;
 
-function matchCorrectedColor(correctedColor) {
-    return matchChartColors([NEARLY_RED], CHART_COLORS, new Map([[NEARLY_RED, correctedColor]]))[0];
+async function matchCorrectedColor(correctedColor) {
+    const corrections = new Map([[NEARLY_RED, correctedColor]]);
+    const [color] = await matchChartColors([NEARLY_RED], CHART_COLORS, { corrections });
+    return color;
 }
 
-test('matchChartColors returns the nearest candidate of each chart color', () => {
-    expect(matchChartColors([NEARLY_RED, 0x000000], CHART_COLORS).map(({ code }) => code)).toEqual(['F5', 'H7']);
+test('matchChartColors returns the nearest candidate of each chart color', async () => {
+    const colors = await matchChartColors([NEARLY_RED, 0x000000], CHART_COLORS);
+
+    expect(colors.map(({ code }) => code)).toEqual(['F5', 'H7']);
 });
 
-test('a correction to null empties a chart color', () => {
-    expect(matchCorrectedColor(null)).toBeNull();
+test('a gray with chroma noise matches the candidate of its own luma', async () => {
+    const candidateColors = ['#EDEDED', '#EEE9EA'].map((hex) => ({ hex, lab: convertHexToLab(hex) }));
+
+    const [color] = await matchChartColors([0xefeced], candidateColors);
+
+    expect(color.hex).toBe('#EDEDED');
 });
 
-test('a correction to a bead of the same brand applies even when it is no candidate', () => {
-    expect(matchCorrectedColor({ brandId: 'test', code: 'Glow' }).code).toBe('Glow');
+test('a correction to null empties a chart color', async () => {
+    expect(await matchCorrectedColor(null)).toBeNull();
 });
 
-test('a correction to a bead of another brand becomes the nearest candidate to that bead', () => {
-    expect(matchCorrectedColor({ brandId: 'other', lab: convertHexToLab('#3070D0') }).code).toBe('C8');
+test('a correction to a bead of the same brand applies even when it is no candidate', async () => {
+    expect(await matchCorrectedColor({ brandId: 'test', code: 'Glow' })).toMatchObject({ code: 'Glow' });
+});
+
+test('a correction to a bead of another brand becomes the nearest candidate to that bead', async () => {
+    expect(await matchCorrectedColor({ brandId: 'other', lab: convertHexToLab('#3070D0') })).toMatchObject({
+        code: 'C8',
+    });
 });

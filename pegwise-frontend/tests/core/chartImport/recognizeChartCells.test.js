@@ -18,6 +18,12 @@ test.each([
     ['codes that fill small cells', { codeHeight: 0.38, pitch: 13, lineStyle: 'black' }],
     ['codes on a dark page', { codeHeight: 0.3, pageColor: '#30303A' }],
     ['ring beads', { beadShape: 'ring' }],
+    ['white ring beads among pegs', { beadShape: 'ring', emptyStyle: 'dot' }],
+    ['ring beads among light pegs on a dark page', { beadShape: 'ring', emptyStyle: 'dot', pageColor: '#000040' }],
+    [
+        'ring beads on a tinted pegboard',
+        { beadShape: 'ring', emptyStyle: 'dot', lineStyle: 'none', boardColor: '#DFE3E8' },
+    ],
     ['round beads with codes', { beadShape: 'disc', codeHeight: 0.28, pitch: 26 }],
     ['plain white beads over a fine checkerboard', { emptyStyle: 'fineCheckerboard' }],
     ['plain white beads on a tinted page', { pageColor: '#F6F3EC' }],

@@ -8,6 +8,7 @@ const LINE_ATTRIBUTES = {
     black: 'stroke="#000"',
     gray: 'stroke="#AAA"',
     faint: 'stroke="#000" stroke-opacity="0.12"',
+    dashed: 'stroke="#888" stroke-dasharray="0.2 0.15"',
     none: 'stroke="none"',
 };
 
@@ -113,5 +114,7 @@ function createLegend({ columnCount, rowCount, legendPosition, colors, pageColor
 
 /** Returns the SVG elements of a chart. `cellColors` has one `{ code, hex }` or `null` per cell. */
 export function createChartMarkup(cellColors, style) {
-    return createCells(cellColors, style) + createRulers(style) + createGridLines(style) + createLegend(style);
+    const { columnCount, rowCount, boardColor = 'none' } = style;
+    const board = createRectangle(0, 0, columnCount, rowCount, boardColor);
+    return board + createCells(cellColors, style) + createRulers(style) + createGridLines(style) + createLegend(style);
 }

@@ -35,7 +35,7 @@ const DEFAULT_STYLE = {
     codeHeight: 0,
     // 'blank', 'dot', 'cross', 'checkerboard' or 'fineCheckerboard'
     emptyStyle: 'blank',
-    // 'black', 'gray', 'faint' or 'none'
+    // 'black', 'gray', 'faint', 'dashed' or 'none'
     lineStyle: 'gray',
     boldLineInterval: 0,
     // 'none', 'sparse', 'full' or 'cells' (grid lines enclose the numbers)
@@ -59,7 +59,8 @@ function createCellColors({ columnCount, rowCount, colors, figureRadius }) {
 
 /**
  * Draws a chart, and returns `{ image, grid, cellHexes }`: its pixels, its true grid, and each cell's color or `null`.
- * `styleOverrides` replaces fields of `DEFAULT_STYLE`, and may add `rulerColor`, and `cellColors` to replace the figure.
+ * `styleOverrides` replaces fields of `DEFAULT_STYLE`, and may add `rulerColor`, `boardColor`, and `cellColors` to
+ * replace the figure.
  */
 export async function generateChart(styleOverrides = {}) {
     const style = { ...DEFAULT_STYLE, ...styleOverrides };

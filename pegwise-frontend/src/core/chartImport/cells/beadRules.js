@@ -6,11 +6,11 @@ import { getMedian, getQuantile } from '../statistics.js';
 // The least texture that a code, hole, peg or checkerboard adds to a cell.
 export const MIN_MARK = 7;
 
-// A stronger mark is a code or hole, since the pegs and checkerboards of empty cells are pale.
+// On a light page, a stronger mark is a code or hole, since the pegs and checkerboards of empty cells are pale.
 export const MAX_EMPTY_MARK = 30;
 
-// The emptiest pale cells must have less than this share of the beads' mark. Otherwise they are all white beads.
-const EMPTIEST_QUANTILE = 0.1;
+// This quantile of the pale cells must have less than this share of the beads' mark. Otherwise they are all white beads.
+const EMPTY_MARK_QUANTILE = 0.1;
 const MAX_EMPTY_MARK_RATIO = 0.65;
 
 // The mark of a code lies at least this far along the way from that of an empty cell to that of a colored bead. A cell
@@ -23,9 +23,14 @@ const MIN_FAINT_CODE_DISTANCE = 25;
 const MIN_OUTLINE_MARK = 5;
 const EMPTY_MARK_MULTIPLE = 1.5;
 
+// Empty cells have pegs when this quantile of the border cells has this contrast. A bead has less than this share of it.
+const PEG_QUANTILE = 0.25;
+const MIN_PEG_CONTRAST = 35;
+const MAX_COVERED_PEG_RATIO = 0.3;
+
 /** Beads have codes, so a cell without one is empty, even under a shadow or watermark. */
 export function createCodedBeadRule({ background, measureMark, paleIndices, beadMark }) {
-    const lowMark = getQuantile(paleIndices.map(measureMark), EMPTIEST_QUANTILE);
+    const lowMark = getQuantile(paleIndices.map(measureMark), EMPTY_MARK_QUANTILE);
     const emptyMark = lowMark < MAX_EMPTY_MARK_RATIO * beadMark ? lowMark : 0;
     return (cellIndex) => {
         const canBeFaint = background.getDistance(cellIndex) > MIN_FAINT_CODE_DISTANCE;
@@ -34,11 +39,16 @@ export function createCodedBeadRule({ background, measureMark, paleIndices, bead
     };
 }
 
-/** Beads are round, so each has an outline or hole that an empty cell lacks, or at least another shade. */
-export function createRoundBeadRule({ background, measureMark, getColorEvidence }) {
+/** Beads are round, so each has an outline or hole that an empty cell lacks, has another shade, or covers a peg. */
+export function createRoundBeadRule({ background, measureMark, measurePeg, getColorEvidence }) {
     const borderMark = getMedian(background.borderIndices.map(measureMark));
-    const minBeadMark = MIN_OUTLINE_MARK + (borderMark <= MAX_EMPTY_MARK ? EMPTY_MARK_MULTIPLE * borderMark : 0);
-    return (cellIndex) => Math.max(measureMark(cellIndex) / minBeadMark, getColorEvidence(cellIndex));
+    const isBorderEmpty = background.isDarkPage || borderMark <= MAX_EMPTY_MARK;
+    const minBeadMark = MIN_OUTLINE_MARK + (isBorderEmpty ? EMPTY_MARK_MULTIPLE * borderMark : 0);
+    const pegContrast = getQuantile(background.borderIndices.map(measurePeg), PEG_QUANTILE);
+    const hasPegs = isBorderEmpty && pegContrast >= MIN_PEG_CONTRAST;
+    const getPegEvidence = (cellIndex) => (hasPegs ? (MAX_COVERED_PEG_RATIO * pegContrast) / measurePeg(cellIndex) : 0);
+    return (cellIndex) =>
+        Math.max(measureMark(cellIndex) / minBeadMark, getColorEvidence(cellIndex), getPegEvidence(cellIndex));
 }
 
 /** Beads are plain squares. Empty cells either have a peg or checkerboard, or differ from beads only in color. */

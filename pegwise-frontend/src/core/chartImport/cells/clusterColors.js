@@ -1,11 +1,13 @@
 import { addColor, createColorSum, getMeanColor } from '../../color/colorSum.js';
+import { getLuma } from '../../color/packedRgb.js';
 import { NO_COLOR } from '../../conversion/sampling/colorGrid.js';
-import { getYuvDistance } from '../../conversion/sampling/dominant/getYuvDistance.js';
 import { EMPTY_CELL } from '../../project/cellValue.js';
+import { findNearestColor } from '../findNearestColor.js';
 
-// A cluster is the fringe of one this many times larger within this many radii.
-const MIN_FRINGE_SIZE_RATIO = 5;
-const MAX_FRINGE_RADII = 2;
+// A cluster holds the outliers of one this many times larger within this many radii. Compression mixes the chroma of
+// adjacent cells but not their luma, so the luma must be within one radius.
+const MIN_OUTLIER_SIZE_RATIO = 5;
+const MAX_OUTLIER_RADII = 2;
 
 // From this radius, the lowest two bits of each channel are noise, and ignoring them leaves far fewer colors to compare.
 const MIN_COARSE_RADIUS = 5;
@@ -30,26 +32,14 @@ async function countColors({ widthCells, heightCells, colors }, mask, scheduler)
     return [...groups.values()].sort((a, b) => b.count - a.count);
 }
 
-function findNearestCluster(clusters, color) {
-    const nearest = { index: -1, distance: Infinity };
-    for (let index = 0; index < clusters.length; index++) {
-        const distance = getYuvDistance(clusters[index].color, color);
-        if (distance < nearest.distance) {
-            nearest.index = index;
-            nearest.distance = distance;
-        }
-    }
-    return nearest;
-}
-
 /** Adds each of `groups` in turn to the nearest cluster if `canJoin` allows it, and otherwise starts a new cluster. */
-async function gatherGroups(groups, canJoin, scheduler) {
+async function mergeGroups(groups, canJoin, scheduler) {
     const clusters = [];
     await scheduler.runSteps(groups.length, (groupIndex) => {
         const group = groups[groupIndex];
-        const { index, distance } = findNearestCluster(clusters, group.color);
+        const { index, distance } = findNearestColor(clusters, group.color);
         let cluster = clusters[index];
-        if (index < 0 || (clusters.length < MAX_CLUSTER_COUNT && !canJoin(distance, cluster.count / group.count))) {
+        if (index < 0 || (clusters.length < MAX_CLUSTER_COUNT && !canJoin(distance, group, cluster))) {
             cluster = { colorSum: createColorSum() };
             clusters.push(cluster);
         }
@@ -67,18 +57,21 @@ async function gatherGroups(groups, canJoin, scheduler) {
 export async function clusterColors(beadGrid, radius, scheduler) {
     const { widthCells, heightCells, colors } = beadGrid;
     const isNoise = (distance) => distance < radius;
-    const isFringe = (distance, sizeRatio) =>
-        isNoise(distance) || (distance < radius * MAX_FRINGE_RADII && sizeRatio >= MIN_FRINGE_SIZE_RATIO);
+    const isOutlier = (distance, group, cluster) =>
+        isNoise(distance) ||
+        (distance < MAX_OUTLIER_RADII * radius &&
+            Math.abs(getLuma(group.color) - getLuma(cluster.color)) < radius &&
+            cluster.count >= MIN_OUTLIER_SIZE_RATIO * group.count);
 
     const mask = radius >= MIN_COARSE_RADIUS ? COARSE_MASK : EXACT_MASK;
     const groups = await countColors(beadGrid, mask, scheduler.createStage(0, 0.2));
-    const smallClusters = await gatherGroups(groups, isNoise, scheduler.createStage(0.2, 0.5));
-    const clusters = await gatherGroups(smallClusters, isFringe, scheduler.createStage(0.5, 0.6));
+    const smallClusters = await mergeGroups(groups, isNoise, scheduler.createStage(0.2, 0.5));
+    const clusters = await mergeGroups(smallClusters, isOutlier, scheduler.createStage(0.5, 0.6));
 
     const cellValues = new Map();
     await scheduler.createStage(0.6, 0.9).runSteps(groups.length, (groupIndex) => {
         const { color } = groups[groupIndex];
-        cellValues.set(color & mask, findNearestCluster(clusters, color).index + 1);
+        cellValues.set(color & mask, findNearestColor(clusters, color).index + 1);
     });
     const cells = new Uint16Array(colors.length);
     await scheduler.createStage(0.9, 1).runSteps(heightCells, (row) => {

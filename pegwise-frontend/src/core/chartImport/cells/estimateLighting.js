@@ -18,9 +18,9 @@ const MIN_LUMA = 60;
 // A pair whose slope is further than this from the median has two similar beads.
 const MAX_SLOPE_DEVIATION = 0.01;
 
-// Each slope starts from this many imaginary pairs without any change, so the light is even where nothing shows it.
+// Each slope starts from this many prior pairs of slope 0, so the light is even where nothing shows it.
 const PRIOR_PAIR_COUNT = 1;
-const RELAXATION_ROUND_COUNT = 150;
+const RELAXATION_ITERATION_COUNT = 150;
 
 /** Returns the change of log luma per cell in the direction of `indexStep`, and the number of pairs that show it. */
 function measureSlope({ widthCells, colors }, { left, top, right, bottom }, indexStep) {
@@ -74,7 +74,7 @@ function createLinkedBlocks(colorGrid, columnCount, rowCount) {
 
 /** Sets the levels that fit the measured differences best, by Gauss-Seidel relaxation. */
 function relaxLevels(blocks) {
-    for (let round = 0; round < RELAXATION_ROUND_COUNT; round++) {
+    for (let iteration = 0; iteration < RELAXATION_ITERATION_COUNT; iteration++) {
         blocks.forEach((block) => {
             let levelSum = 0;
             let weightSum = 0;

@@ -1,16 +1,8 @@
-import { getLuma, unpackRgb } from '../../color/packedRgb.js';
 import { getYuvDistance } from '../../conversion/sampling/dominant/getYuvDistance.js';
 import { findHighestScoring, getMatchingFraction, getMedian } from '../statistics.js';
 import { listBorderIndices, samplePageColors } from './chartBorder.js';
 import { findDominantColor } from './findDominantColor.js';
-
-// Paper, a checkerboard and a watermark are all light and nearly gray.
-const MIN_PAPER_LUMA = 185;
-const MAX_PAPER_CHANNEL_RANGE = 26;
-
-// Where empty cells differ from the page, they are nearly white or pure gray. Other pale colors are beads.
-const MIN_BACKDROP_LUMA = 232;
-const MAX_BACKDROP_CHANNEL_RANGE = 6;
+import { isEmptyFillColor, isPaperColor } from './paperColors.js';
 
 // Colors within this distance may be the same one under noise.
 const MAX_NOISE_DISTANCE = 12;
@@ -29,31 +21,19 @@ const MIN_TOLERANCE = 3;
 const TOLERANCE_PER_NOISE = 4;
 const LOSSLESS_TOLERANCE = 0.1;
 
-function getChannelRange(color) {
-    const rgb = unpackRgb(color);
-    return Math.max(rgb[0], rgb[1], rgb[2]) - Math.min(rgb[0], rgb[1], rgb[2]);
-}
-
-function isPaperColor(color) {
-    return getLuma(color) >= MIN_PAPER_LUMA && getChannelRange(color) <= MAX_PAPER_CHANNEL_RANGE;
-}
-
-function isBackdropColor(color) {
-    return getLuma(color) >= MIN_BACKDROP_LUMA || getChannelRange(color) <= MAX_BACKDROP_CHANNEL_RANGE;
-}
-
 /**
- * Finds the colors that empty cells can have. Returns:
+ * Finds the colors that empty cells can have. `gapColor` is the color between round beads. Returns:
  * - `isPossibleColor(color)`, a wide test that white beads also pass;
+ * - `isDarkPage`: whether the background is visible and too dark or saturated to be paper;
  * - `borderIndices`, a sample of the border cells that pass it, or none when too few do to be a margin;
  * - `getDistance(cellIndex)` from the background color, which is `Infinity` without one, and the `tolerance` for it.
  */
-export function findBackground(view, { widthCells, colors }, isLossless) {
+export function findBackground(view, { widthCells, colors }, { isLossless, gapColor = null }) {
     const allBorderIndices = listBorderIndices(view);
     const isSimilar = (colorA, colorB) => colorB !== null && getYuvDistance(colorA, colorB) < MAX_NOISE_DISTANCE;
     const getFraction = (indices, color) => getMatchingFraction(indices, (index) => isSimilar(colors[index], color));
     const pageColor = findHighestScoring(
-        PAGE_DISTANCES.map((distance) => findDominantColor(samplePageColors(view, distance))),
+        [...PAGE_DISTANCES.map((distance) => findDominantColor(samplePageColors(view, distance))), gapColor],
         (color) => getFraction(allBorderIndices, color),
     );
     const isPageVisible = getFraction(allBorderIndices, pageColor) >= MIN_PAGE_BORDER_FRACTION;
@@ -65,7 +45,7 @@ export function findBackground(view, { widthCells, colors }, isLossless) {
         const indices = allBorderIndices.filter((cellIndex) => getParity(cellIndex) === parity);
         const color = findDominantColor(indices.map((cellIndex) => colors[cellIndex]).filter(isPossibleColor));
         const isMargin = getFraction(indices, color) >= MIN_PAPER_BORDER_FRACTION;
-        return isMargin && (isBackdropColor(color) || isSimilar(color, pageColor)) ? color : pageColor;
+        return isMargin && (isEmptyFillColor(color) || isSimilar(color, pageColor)) ? color : pageColor;
     });
     function getDistance(cellIndex) {
         const backgroundColor = parityColors[getParity(cellIndex)];
@@ -76,6 +56,7 @@ export function findBackground(view, { widthCells, colors }, isLossless) {
     const noise = getMedian(borderIndices.map(getDistance).filter((distance) => distance < MAX_NOISE_DISTANCE));
     return {
         isPossibleColor,
+        isDarkPage: isPageVisible && !isPaperColor(pageColor),
         borderIndices: borderIndices.length >= MIN_PAPER_BORDER_FRACTION * allBorderIndices.length ? borderIndices : [],
         getDistance,
         tolerance: isLossless

@@ -4,9 +4,9 @@ import { getMedian, listIndices } from '../statistics.js';
 
 const SAMPLE_CELL_COUNT = 1000;
 
-// A bead is uneven, as under a watermark or a misplaced grid, above this spread plus a multiple of the usual spread.
+// A bead is uneven, as under a watermark or a misplaced grid, above this spread plus a multiple of the median spread.
 const MIN_UNEVEN_SPREAD = 16;
-const USUAL_SPREAD_MULTIPLE = 3;
+const MEDIAN_SPREAD_MULTIPLE = 3;
 
 // A bead is an outlier this many noise radii from the color that it was given.
 const MIN_OUTLIER_RADII = 1.5;
@@ -16,7 +16,8 @@ export async function findDoubtfulCells({ beadGrid, spreads, ambiguousFlags, noi
     const { widthCells, heightCells, colors } = beadGrid;
     const { cells, chartColors } = clusters;
     const beadIndices = listIndices(0, cells.length, SAMPLE_CELL_COUNT).filter((index) => cells[index] !== EMPTY_CELL);
-    const maxSpread = MIN_UNEVEN_SPREAD + USUAL_SPREAD_MULTIPLE * getMedian(beadIndices.map((index) => spreads[index]));
+    const maxSpread =
+        MIN_UNEVEN_SPREAD + MEDIAN_SPREAD_MULTIPLE * getMedian(beadIndices.map((index) => spreads[index]));
     const hasDoubtfulColor = (cellIndex) =>
         spreads[cellIndex] > maxSpread ||
         getYuvDistance(colors[cellIndex], chartColors[cells[cellIndex] - 1]) > MIN_OUTLIER_RADII * noiseRadius;

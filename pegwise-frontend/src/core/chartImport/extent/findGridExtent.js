@@ -38,12 +38,12 @@ function hasValidSize({ left, top, right, bottom }) {
  * and legend, or `null` when no such cells exist.
  */
 export async function findGridExtent(image, lattice, scheduler) {
-    const edgeTests = createEdgeTests(image, lattice);
+    const edgeTests = await createEdgeTests(image, lattice, scheduler.createStage(0, 0.1));
     const getCellKind = createCellClassifier(image, lattice, edgeTests);
     const findRectangle = (scores, stage) =>
         findBestRectangle(lattice, (column, row) => scores[getCellKind(column, row)], stage);
 
-    const marked = await findRectangle(MARKED_SCORES, scheduler.createStage(0, 0.75));
+    const marked = await findRectangle(MARKED_SCORES, scheduler.createStage(0.1, 0.75));
     const unmarked = await findRectangle(UNMARKED_SCORES, scheduler.createStage(0.75, 0.9));
     const isMarked = marked.score >= MIN_MARKED_SCORE_RATIO * unmarked.score && isMarkedGrid(getCellKind, marked);
     const rectangle = isMarked

@@ -8,7 +8,7 @@ const MIN_SHARPNESS_GAIN = 1.03;
 // The search moves the ends of the lines by a step in pixels, and halves the step when no move is sharper.
 const INITIAL_STEP = 4;
 const FINAL_STEP = 0.25;
-const MAX_SEARCH_ROUNDS = 16;
+const MAX_ITERATION_COUNT = 16;
 
 // Sharpness is measured against a running mean that spans about this many bins.
 const BASELINE_BIN_COUNT = 24;
@@ -43,7 +43,7 @@ function listNeighborFamilies({ width, height }, { slope, convergence }, step) {
 export async function estimateLineFamily(scan, scheduler) {
     let best = measureSharpness(scan, await voteForLineFamily(scan, scheduler.createStage(0, 0.5)));
     let step = INITIAL_STEP;
-    await scheduler.createStage(0.5, 1).runSteps(MAX_SEARCH_ROUNDS, () => {
+    await scheduler.createStage(0.5, 1).runSteps(MAX_ITERATION_COUNT, () => {
         if (step < FINAL_STEP) {
             return;
         }

@@ -29,12 +29,12 @@ function canBeDetailOf(pair, cellPair) {
     return ratio > 1 && ratio < MAX_DETAIL_RATIO && !isSimilarSize(pair.size, cellPair.size);
 }
 
-/** Returns whether `other` is a few times larger and repeats better, and either more evenly or out of step. */
+/** Returns whether `other` is a few times larger and repeats better, and either more evenly or at a fractional multiple. */
 function isContradictedBy(pair, other) {
     const ratio = other.size / pair.size;
-    const isOutOfStep = Math.abs(ratio - Math.round(ratio)) > MAX_MULTIPLE_ERROR;
+    const isFractionalMultiple = Math.abs(ratio - Math.round(ratio)) > MAX_MULTIPLE_ERROR;
     const isMoreEven = other.firstPeriodRatio - pair.firstPeriodRatio > MIN_PERIOD_RATIO_GAIN;
-    return canBeDetailOf(pair, other) && other.score > pair.score && (isOutOfStep || isMoreEven);
+    return canBeDetailOf(pair, other) && other.score > pair.score && (isFractionalMultiple || isMoreEven);
 }
 
 function findFundamentalPair(pairs) {

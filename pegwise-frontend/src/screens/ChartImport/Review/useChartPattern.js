@@ -32,7 +32,7 @@ export function useChartPattern(image, grid) {
     const matchColors = useCallback(
         async ({ signal }) => {
             const candidateColors = getCandidateColors({ brandId, kitId: ALL_COLORS_KIT_ID });
-            const beadColors = matchChartColors(reading.chartColors, candidateColors, corrections);
+            const beadColors = await matchChartColors(reading.chartColors, candidateColors, { corrections, signal });
             const pattern = await createChartPattern(reading, beadColors, { shouldMergeIsolatedCells, signal });
             return { reading, beadColors, pattern };
         },
@@ -59,5 +59,7 @@ export function useChartPattern(image, grid) {
         shouldMergeIsolatedCells,
         setShouldMergeIsolatedCells,
         replaceColor,
+        hasCorrections: corrections.size > 0,
+        resetCorrections: () => setCorrections(new Map()),
     };
 }
