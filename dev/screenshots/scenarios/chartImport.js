@@ -65,6 +65,20 @@ async function dragCorner({ page, getText }) {
     await page.mouse.move(x + width / 2 - 6, y + height / 2 - 6, { steps: 4 });
 }
 
+async function pinchChart({ page, getText }) {
+    const handle = page.getByRole('button', { name: getText('chartImport.align.corners.topLeft') });
+    const { x, y } = await handle.boundingBox();
+    const devToolsSession = await page.context().newCDPSession(page);
+    for (const [index, offset] of [12, 18, 24, 32, 40].entries()) {
+        const touchPoints = [-offset, offset].map((offsetX, id) => ({ id, x: x + 70 + offsetX, y: y + 70 }));
+        await devToolsSession.send('Input.dispatchTouchEvent', {
+            type: index === 0 ? 'touchStart' : 'touchMove',
+            touchPoints,
+        });
+    }
+    await devToolsSession.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 function createScenario(name, ...steps) {
     async function runSteps(app) {
         for (const runStep of steps) {
@@ -111,6 +125,7 @@ export const scenarios = [
         isTransient: true,
     },
     createScenario('align', openPrintout),
+    createScenario('zoomed', openPrintout, pinchChart),
     { ...createScenario('magnifier', openPrintout, dragCorner), isTransient: true },
     createScenario('invalid-count', openPrintout, ({ page, getText }) =>
         page.getByRole('textbox', { name: getText('chartImport.align.columnCount.label') }).fill('601'),

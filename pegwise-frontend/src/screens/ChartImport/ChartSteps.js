@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import HeaderButton from '../../components/HeaderButton.js';
 import LoadingState from '../../components/LoadingState.js';
@@ -23,13 +24,18 @@ export default function ChartSteps({ imageFile, onBack }) {
     const [confirmedGrid, setConfirmedGrid] = useState(null);
     const recognition = useChartPattern(image, confirmedGrid);
     const handleBack = confirmedGrid ? () => setConfirmedGrid(null) : onBack;
-    useHardwareBack(handleBack);
+    useHardwareBack(handleBack, useIsFocused());
 
     if (confirmedGrid) {
         return (
             <Screen
                 title={getText('chartImport.review.title')}
                 subtitle={getText('chartImport.step', { number: 2 })}
+                headerActions={
+                    recognition.hasCorrections && (
+                        <HeaderButton label={getText('common.reset')} onPress={recognition.resetCorrections} />
+                    )
+                }
                 onBack={handleBack}
             >
                 <ReviewStep

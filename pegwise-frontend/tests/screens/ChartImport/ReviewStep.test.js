@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { getBrandColors } from '../../../src/core/catalog/getBrandColors.js';
 import { createTestProjects } from '../../support/createTestProjects.js';
-import { fireLayout, pressButton, selectPickerOption } from '../../support/interactions.js';
+import { fireLayout, pressButton, pressHardwareBack, selectPickerOption } from '../../support/interactions.js';
 import { pressControl } from '../../support/pressControl.js';
 import { DETECTION_TIMEOUT, openChart } from './openChart.js';
 
@@ -98,6 +99,18 @@ test('Undo restores an emptied color', async () => {
     expect(await screen.findByText('3 colors · 96 beads')).toBeOnTheScreen();
 });
 
+test('Reset restores an emptied color after its Undo has closed', async () => {
+    await reviewChart();
+    await pressButton(/C8/);
+    await pressButton('Make these cells empty');
+    await pressButton('Back');
+    await pressButton('Next');
+
+    await pressButton('Reset');
+
+    expect(await screen.findByText('3 colors · 96 beads', {}, DETECTION_TIMEOUT)).toBeOnTheScreen();
+});
+
 test('Create pattern stores the recognized cells', async () => {
     const { cells, palette } = await createPattern(await reviewChart());
 
@@ -120,6 +133,17 @@ test('at the project limit, Create pattern opens the Store', async () => {
 
     expect(screen.getByRole('heading', { name: 'Store' })).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+    test('the back button in the Store returns to the recognized beads', async () => {
+        await reviewChart({ projects: createTestProjects(10) });
+        await pressButton('Create pattern');
+
+        await pressHardwareBack();
+
+        expect(screen.getByRole('heading', { name: 'Check the beads' })).toBeOnTheScreen();
+    });
+}
 
 test('after a failed save, the pattern is created on the next try', async () => {
     const app = await reviewChart();

@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import BrandPicker from '../../../components/BrandPicker.js';
 import CardList from '../../../components/CardList.js';
 import ColorSummary from '../../../components/ColorSummary.js';
+import Divider from '../../../components/Divider.js';
 import EmptyState from '../../../components/EmptyState.js';
+import SwitchRow from '../../../components/SwitchRow.js';
 import Text from '../../../components/Text.js';
 import Touchable from '../../../components/Touchable.js';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
@@ -41,12 +43,21 @@ function ListHeader({ materials, recognition }) {
     const beadCounts = materials.map(({ beadCount }) => beadCount);
 
     return (
-        <View style={styles.header}>
-            <Text variant="label" isBold style={styles.totals}>
-                {formatBeadTotals(beadCounts, getText)}
-            </Text>
-            <BrandPicker brandId={recognition.brandId} onChange={recognition.setBrandId} style={styles.picker} />
-        </View>
+        <>
+            <View style={styles.header}>
+                <Text variant="label" isBold style={styles.totals}>
+                    {formatBeadTotals(beadCounts, getText)}
+                </Text>
+                <BrandPicker brandId={recognition.brandId} onChange={recognition.setBrandId} style={styles.picker} />
+            </View>
+            <Divider />
+            <SwitchRow
+                title={getText('chartImport.review.mergeIsolated')}
+                isCompact
+                value={recognition.shouldMergeIsolatedCells}
+                onChange={recognition.setShouldMergeIsolatedCells}
+            />
+        </>
     );
 }
 

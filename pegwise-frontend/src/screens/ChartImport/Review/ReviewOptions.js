@@ -1,10 +1,6 @@
-import { StyleSheet } from 'react-native';
-import ListCard from '../../../components/ListCard.js';
 import Notice from '../../../components/Notice.js';
 import SegmentedControl from '../../../components/SegmentedControl.js';
-import SwitchRow from '../../../components/SwitchRow.js';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
-import { spacing } from '../../../styles/tokens.js';
 
 const VIEWS = ['beads', 'chart'];
 
@@ -28,18 +24,6 @@ export default function ReviewOptions({ recognition, view, onViewChange }) {
                         : getText('chartImport.review.verify')
                 }
             />
-            <ListCard style={styles.card}>
-                <SwitchRow
-                    title={getText('chartImport.review.mergeIsolated')}
-                    isCompact
-                    value={recognition.shouldMergeIsolatedCells}
-                    onChange={recognition.setShouldMergeIsolatedCells}
-                />
-            </ListCard>
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    card: { paddingHorizontal: spacing.md },
-});
