@@ -16,5 +16,5 @@ test('a photo of a printed chart becomes a project with its beads', async (testC
     await pressButton('chartImport.review.create');
     await page.getByRole('heading', { name: 'Printout' }).waitFor();
 
-    assert.match(await page.getByText(/colors · /).innerText(), /· 244 beads$/);
+    assert.match(await page.getByText(/colors\s·/).innerText(), /·\s244\sbeads$/);
 });

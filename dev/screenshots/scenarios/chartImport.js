@@ -69,7 +69,7 @@ async function pinchChart({ page, getText }) {
     const handle = page.getByRole('button', { name: getText('chartImport.align.corners.topLeft') });
     const { x, y } = await handle.boundingBox();
     const devToolsSession = await page.context().newCDPSession(page);
-    for (const [index, offset] of [12, 18, 24, 32, 40].entries()) {
+    for (const [index, offset] of [8, 16, 24, 32, 44, 56, 68, 80].entries()) {
         const touchPoints = [-offset, offset].map((offsetX, id) => ({ id, x: x + 70 + offsetX, y: y + 70 }));
         await devToolsSession.send('Input.dispatchTouchEvent', {
             type: index === 0 ? 'touchStart' : 'touchMove',
@@ -125,7 +125,7 @@ export const scenarios = [
         isTransient: true,
     },
     createScenario('align', openPrintout),
-    createScenario('zoomed', openPrintout, pinchChart),
+    { ...createScenario('zoomed', openPrintout, pinchChart), isTransient: true },
     { ...createScenario('magnifier', openPrintout, dragCorner), isTransient: true },
     createScenario('invalid-count', openPrintout, ({ page, getText }) =>
         page.getByRole('textbox', { name: getText('chartImport.align.columnCount.label') }).fill('601'),

@@ -1,5 +1,5 @@
 import { detectChartGrid } from '../../../src/core/chartImport/detectChartGrid.js';
-import { addChartNoise, cropChart } from '../../support/charts/distortChart.js';
+import { addChartNoise, coverChart, cropChart } from '../../support/charts/distortChart.js';
 import { generateChart, NONWHITE_COLORS } from '../../support/charts/generateChart.js';
 import { describeGrid } from '../../support/charts/scoreChart.js';
 
@@ -50,6 +50,20 @@ test('detectChartGrid trims to the beads when nothing marks the empty cells', as
     const { image } = await generateChart(UNMARKED_STYLE);
 
     expect(await detectChartGrid(image)).toMatchObject({ columnCount: 20, rowCount: 16 });
+});
+
+test('detectChartGrid leaves out a ruled legend below an unmarked figure', async () => {
+    const chart = await generateChart({
+        ...UNMARKED_STYLE,
+        columnCount: 30,
+        rowCount: 30,
+        figureRadius: 0.3,
+        pitch: 20,
+    });
+    const chartWithSwatch = await coverChart(chart, { left: 154, top: 568, width: 60, height: 40 }, '#D62839');
+    const { image } = await coverChart(chartWithSwatch, { left: 214, top: 577, width: 300, height: 2 }, '#888888');
+
+    expect(await detectChartGrid(image)).toMatchObject({ columnCount: 18, rowCount: 18 });
 });
 
 test('detectChartGrid keeps unmarked margins when the image is a whole number of cells', async () => {

@@ -11,6 +11,8 @@ export const CELL_KINDS = {
     repeated: 'repeated',
     // A figure with an edge or a repetition in one direction only.
     partial: 'partial',
+    // A line through the interior and no edge on any side: a frame, or the table of a legend.
+    striped: 'striped',
     // Too dark to show dark grid lines.
     dark: 'dark',
     blank: 'blank',
@@ -31,7 +33,7 @@ function classifyInterior(getPatch, column, row) {
         return patch.mean < MAX_DARK_LUMA ? CELL_KINDS.dark : CELL_KINDS.blank;
     }
     if (isStripedPatch(patch)) {
-        return CELL_KINDS.partial;
+        return CELL_KINDS.striped;
     }
     if (isRoundFigure(patch)) {
         return CELL_KINDS.repeated;
@@ -69,6 +71,6 @@ export function createCellClassifier(image, lattice, { hasLeftEdge, hasTopEdge, 
         if (verticalCount > 0 && horizontalCount > 0) {
             return CELL_KINDS.corner;
         }
-        return interiorKind === CELL_KINDS.unaligned ? CELL_KINDS.partial : interiorKind;
+        return [CELL_KINDS.unaligned, CELL_KINDS.striped].includes(interiorKind) ? CELL_KINDS.partial : interiorKind;
     });
 }

@@ -16,6 +16,7 @@ const MARKED_SCORES = {
     corner: 0.2,
     dark: -0.01,
     partial: -0.6,
+    striped: -0.6,
     blank: -0.6,
     unaligned: -0.6,
     outsideImage: -1,
