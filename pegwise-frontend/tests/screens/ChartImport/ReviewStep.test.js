@@ -83,7 +83,7 @@ test('emptying a color removes its beads', async () => {
     await reviewChart();
 
     await pressButton(/C8/);
-    await pressButton('Make these cells empty');
+    await pressButton('Replace with empty');
 
     expect(await screen.findByText('2 colors · 60 beads')).toBeOnTheScreen();
 });
@@ -91,7 +91,7 @@ test('emptying a color removes its beads', async () => {
 test('Undo restores an emptied color', async () => {
     await reviewChart();
     await pressButton(/C8/);
-    await pressButton('Make these cells empty');
+    await pressButton('Replace with empty');
     await screen.findByText('2 colors · 60 beads');
 
     await pressButton('Undo');
@@ -102,7 +102,7 @@ test('Undo restores an emptied color', async () => {
 test('Reset restores an emptied color after its Undo has closed', async () => {
     await reviewChart();
     await pressButton(/C8/);
-    await pressButton('Make these cells empty');
+    await pressButton('Replace with empty');
     await pressButton('Back');
     await pressButton('Next');
 

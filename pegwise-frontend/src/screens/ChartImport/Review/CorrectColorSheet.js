@@ -93,7 +93,7 @@ export default function CorrectColorSheet({ material, palette, onReplace, onClos
                 onSelect={onReplace}
             >
                 <Button
-                    label={getText('chartImport.color.allColors')}
+                    label={getText('chartImport.color.otherColor')}
                     icon={Search}
                     variant="text"
                     isCompact
