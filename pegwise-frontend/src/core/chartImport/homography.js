@@ -1,3 +1,5 @@
+import { getRectangleCorners } from './quadrilateral.js';
+
 // A homography is a 3 × 3 matrix in row-major order. It maps one plane to another in perspective.
 // The worklets also run on the UI thread, while a corner of the grid is dragged.
 
@@ -12,13 +14,8 @@ export function projectPoint(homography, x, y) {
 }
 
 /** Returns the projected corners of a rectangle, clockwise from its top left. */
-export function projectRectangle(homography, { left, top, right, bottom }) {
-    return [
-        projectPoint(homography, left, top),
-        projectPoint(homography, right, top),
-        projectPoint(homography, right, bottom),
-        projectPoint(homography, left, bottom),
-    ];
+export function projectRectangle(homography, rectangle) {
+    return getRectangleCorners(rectangle).map(({ x, y }) => projectPoint(homography, x, y));
 }
 
 /** Returns the homography that applies `inner`, then `outer`. */

@@ -1,8 +1,7 @@
 import { NO_COLOR } from '../conversion/sampling/colorGrid.js';
+import { MIN_OPAQUE_ALPHA } from '../conversion/sampling/pixelReaders.js';
 import { containsPoint } from '../math/rectangle.js';
 import { projectPoint } from './homography.js';
-
-const MIN_OPAQUE_ALPHA = 128;
 
 /** Returns `(x, y) => boolean`: whether the projected point lies inside `image`. */
 export function createBoundsTest({ width, height }, homography) {

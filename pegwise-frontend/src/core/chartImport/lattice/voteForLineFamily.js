@@ -56,14 +56,14 @@ function scoreSlopes(allPoints, binWidth) {
     });
 }
 
-function countVotes(tiles, slope, convergence) {
-    let voteCount = 0;
+function sumTileScores(tiles, slope, convergence) {
+    let totalScore = 0;
     for (let index = 0; index < tiles.length; index++) {
         const { x, y, slopeScores } = tiles[index];
         const tileSlope = (slope + convergence * x) / (1 + convergence * y);
-        voteCount += slopeScores[((tileSlope + MAX_SLOPE) / SLOPE_STEP + 0.5) | 0] ?? 0;
+        totalScore += slopeScores[((tileSlope + MAX_SLOPE) / SLOPE_STEP + 0.5) | 0] ?? 0;
     }
-    return voteCount;
+    return totalScore;
 }
 
 /** Returns the approximate line family `{ slope, convergence }` that agrees best with the local edge directions. */
@@ -72,14 +72,14 @@ export async function voteForLineFamily(scan, scheduler) {
     const scoreTile = ({ x, y, points }) => ({ x, y, slopeScores: scoreSlopes(points, binWidth) });
     const scoredTiles = await mapInSteps(splitIntoTiles(scan), scoreTile, scheduler.createStage(0, 0.8));
 
-    let best = { slope: 0, convergence: 0, voteCount: 0 };
+    let best = { slope: 0, convergence: 0, totalScore: 0 };
     await scheduler.createStage(0.8, 1).runSteps(SLOPE_COUNT, (slopeIndex) => {
         const slope = getSlope(slopeIndex);
         for (let spreadIndex = 0; spreadIndex < SLOPE_COUNT; spreadIndex++) {
             const convergence = getSlope(spreadIndex) / Math.max(scan.width, scan.height / 2);
-            const voteCount = countVotes(scoredTiles, slope, convergence);
-            if (voteCount > best.voteCount) {
-                best = { slope, convergence, voteCount };
+            const totalScore = sumTileScores(scoredTiles, slope, convergence);
+            if (totalScore > best.totalScore) {
+                best = { slope, convergence, totalScore };
             }
         }
     });
