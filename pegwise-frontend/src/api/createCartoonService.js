@@ -6,7 +6,7 @@ import { assertNotAborted } from '../core/scheduling/abortError.js';
 
 const JOBS_PATH = '/cartoon/jobs';
 const BUSY_STATUS_CODES = [429, 503];
-// The other requests end with the `signal` of their job.
+// `cancel` takes no `signal`, so it is the only request with a timeout of its own.
 const CANCEL_TIMEOUT_MS = 10_000;
 
 const submissionSchema = z.object({ jobId: z.uuid() });

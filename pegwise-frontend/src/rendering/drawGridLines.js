@@ -1,7 +1,6 @@
+import { GUIDE_INTERVAL } from '../core/chartExport/shapes/gridAxes.js';
 import { colors } from '../styles/tokens.js';
 import { createFillPaint } from './createFillPaint.js';
-
-const GUIDE_INTERVAL = 5;
 
 // Grays that show on both black and white beads. Lines closer together than `minSpacing` are left out.
 const CELL_LINE = { color: 'rgba(120, 114, 126, 0.28)', width: 0.5, minSpacing: 6 };

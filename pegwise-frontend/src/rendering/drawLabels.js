@@ -1,5 +1,5 @@
 import { Skia } from '@shopify/react-native-skia';
-import { isLightColor } from '../core/color/isLightColor.js';
+import { getLabelColor } from '../core/chartExport/shapes/primitives.js';
 import { createFillPaint } from './createFillPaint.js';
 import { forEachLabeledCell } from './forEachLabeledCell.js';
 import { measureTextWidth } from './measureTextWidth.js';
@@ -19,7 +19,7 @@ function createLabel({ label: text, hex }, typeface) {
     return {
         text,
         font,
-        paint: createFillPaint(isLightColor(hex) ? 'black' : 'white'),
+        paint: createFillPaint(getLabelColor(hex)),
         left: (UNITS_PER_CELL - naturalWidth * scale) / 2,
         baseline: (UNITS_PER_CELL + FONT_SIZE * scale * CAP_HEIGHT_RATIO) / 2,
     };

@@ -1,3 +1,4 @@
+import { getPatternBounds } from '../project/getPatternBounds.js';
 import { getBoard } from './boardLayout.js';
 import { extractBoardPattern } from './boardPattern.js';
 import { isSelectedBead } from './boardRows.js';
@@ -80,8 +81,7 @@ export function resetBoardProgress(session, board) {
 
 /** Unmarks every bead and clears the position, as one operation. */
 export function resetProjectProgress(session) {
-    const { widthCells, heightCells } = session.getProject();
-    beginReset(session, { x: 0, y: 0, width: widthCells, height: heightCells });
+    beginReset(session, getPatternBounds(session.getProject()));
     session.setFields({ buildPosition: null });
     session.commitOperation();
 }

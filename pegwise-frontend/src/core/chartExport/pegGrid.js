@@ -1,6 +1,7 @@
 import { getBoard, getBoardIndex } from '../boards/boardLayout.js';
 import { extractBoardPattern } from '../boards/boardPattern.js';
 import { EMPTY_CELL } from '../project/cellValue.js';
+import { getPatternBounds } from '../project/getPatternBounds.js';
 
 // The peg grid is the pattern as it lies on the joined boards: mirrored when the project is, and padded with the unused
 // leading pegs, so that every board starts at a multiple of the board size. A region is an `{ x, y, width, height }` in it.
@@ -11,10 +12,7 @@ function getLeadingPegCount(project) {
 
 export function createPegGrid(project) {
     return extractBoardPattern(project, {
-        x: 0,
-        y: 0,
-        width: project.widthCells,
-        height: project.heightCells,
+        ...getPatternBounds(project),
         isMirrored: project.isMirrored,
         leadingPegCount: getLeadingPegCount(project),
     });

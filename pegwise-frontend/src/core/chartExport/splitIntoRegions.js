@@ -1,3 +1,4 @@
+import { getPatternBounds } from '../project/getPatternBounds.js';
 import { getBoardNumberRanges, getBoardRegion, hasBeadInRegion } from './pegGrid.js';
 
 // Boards of at most this many pegs on each side always share a region.
@@ -29,15 +30,13 @@ function getFirstBoardNumber(project, region) {
 
 /**
  * Splits `pegGrid`, or only the board at `boardIndex`, into the non-empty regions that each get a page or an image,
- * in board order. A region is one board, a tile of a board that exceeds `maxWidth` or `maxHeight` cells, or a block of boards when they
- * are small or too many. Returns `null` when even blocks would exceed `maxRegionCount`.
+ * in board order. A region is one board, a tile of a board that exceeds `maxWidth` or `maxHeight` cells, or a block
+ * of boards when they are small or too many. Returns `null` when even blocks would exceed `maxRegionCount`.
  */
 export function splitIntoRegions(project, pegGrid, { boardIndex, maxWidth, maxHeight, maxRegionCount }) {
     const { boardW, boardH } = project;
     const { x, y, width, height } =
-        boardIndex === null
-            ? { x: 0, y: 0, width: pegGrid.widthCells, height: pegGrid.heightCells }
-            : getBoardRegion(project, boardIndex);
+        boardIndex === null ? getPatternBounds(pegGrid) : getBoardRegion(project, boardIndex);
 
     function splitBounds(isShared) {
         const columns = splitAxis({ start: x, length: width }, { boardSize: boardW, maxLength: maxWidth, isShared });

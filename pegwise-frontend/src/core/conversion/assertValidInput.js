@@ -1,8 +1,7 @@
 import { GRID_SIZE_RANGE } from '../project/limits.js';
-import { MIN_COLOR_LIMIT, TONE_NAMES, TONE_RANGE } from './optionRanges.js';
+import { MIN_COLOR_LIMIT, SAMPLING_MODES, TONE_NAMES, TONE_RANGE } from './optionRanges.js';
 
 const FIT_MODES = ['proportion', 'fit', 'stretch'];
-const SAMPLING_MODES = ['average', 'dominant'];
 const RGBA_CHANNEL_COUNT = 4;
 
 function assertInteger(name, value, { min, max = Infinity }) {

@@ -1,3 +1,4 @@
+import { getSum } from '../math/getSum.js';
 import { EMPTY_CELL } from '../project/cellValue.js';
 
 /*
@@ -87,5 +88,5 @@ export function invertCellChange({ indices, fromCells, toCells, fromMarks, toMar
 }
 
 export function getCellChangeByteCount(change) {
-    return Object.values(change).reduce((byteCount, values) => byteCount + values.byteLength, 0);
+    return getSum(Object.values(change).map(({ byteLength }) => byteLength));
 }

@@ -1,10 +1,11 @@
+import { getSum } from '../math/getSum.js';
 import { getCellChangeByteCount } from './cellChange.js';
 
 const MAX_OPERATION_COUNT = 100;
 const MAX_BYTE_COUNT = 128 * 1024 * 1024;
 
 function getOperationByteCount({ cellChanges }) {
-    return cellChanges.reduce((byteCount, change) => byteCount + getCellChangeByteCount(change), 0);
+    return getSum(cellChanges.map(getCellChangeByteCount));
 }
 
 /** Returns the undo and redo stacks of one project. Past either limit, the oldest operations are dropped. */
@@ -13,7 +14,7 @@ export function createHistory({ maxByteCount = MAX_BYTE_COUNT } = {}) {
     const redoEntries = [];
 
     function isOverLimit() {
-        const byteCount = undoEntries.reduce((total, entry) => total + entry.byteCount, 0);
+        const byteCount = getSum(undoEntries.map((entry) => entry.byteCount));
         return undoEntries.length > MAX_OPERATION_COUNT || byteCount > maxByteCount;
     }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MIN_COLOR_LIMIT, SAMPLING_MODES, TONE_RANGE } from '../conversion/optionRanges.js';
 import { createRangeSchema } from './createRangeSchema.js';
 import {
     BOARD_SIZE_RANGE,
@@ -12,7 +13,7 @@ import {
 export const PROJECT_IMAGE_FIELDS = ['sourceUri', 'croppedUri', 'cartoonUri', 'finishedPhotoUri'];
 
 const fractionSchema = z.number().min(0).max(1);
-const toneSchema = z.number().min(-1).max(1);
+const toneSchema = z.number().min(TONE_RANGE.min).max(TONE_RANGE.max);
 
 // A file name has no separator and no leading dot, so it cannot address a file outside the project's directory.
 const imageFileNameSchema = z
@@ -51,7 +52,7 @@ const subjectMaskSchema = z
 const conversionOptionsSchema = z
     .object({
         presetId: z.string(),
-        colorLimit: z.int().min(2),
+        colorLimit: z.int().min(MIN_COLOR_LIMIT),
         lockedCodes: z.array(z.string()),
         excludedCodes: z.array(z.string()),
         // Present while "Use only beads I own" is on: the codes that were in stock at the last conversion.
@@ -59,7 +60,7 @@ const conversionOptionsSchema = z
         shouldMergeIsolatedCells: z.boolean(),
         shouldPreserveHue: z.boolean(),
         shouldSharpenEdges: z.boolean(),
-        samplingMode: z.enum(['average', 'dominant']),
+        samplingMode: z.enum(SAMPLING_MODES),
         ditherStrength: fractionSchema,
         toneAdjustments: z.object({ brightness: toneSchema, contrast: toneSchema, saturation: toneSchema }),
         subjectMask: subjectMaskSchema,

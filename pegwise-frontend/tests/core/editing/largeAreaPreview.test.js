@@ -43,6 +43,6 @@ test('dragging a large selection changes cells only once', () => {
     expect(dragWholePattern().changeSizes).toEqual([300]);
 });
 
-test('a large selection lands where the finger lifts', () => {
+test('a large selection moves to where the finger lifts', () => {
     expect(dragWholePattern().rows[0].slice(0, 5)).toBe('...1.');
 });

@@ -37,7 +37,10 @@ function planMaterialPages(materials, paper) {
     return pages;
 }
 
-/** Returns `{ regions, cellSize, isActualSize }`. Cells are fitted when `actualCellSize` is `null` or needs too many pages. */
+/**
+ * Returns `{ regions, cellSize, isActualSize }`. Cells are fitted to the page when `actualCellSize` is `null` or needs
+ * more than `maxRegionCount` pages.
+ */
 function planBoardPages({ project, pegGrid, paper, boardIndex }, { actualCellSize, maxRegionCount }) {
     const area = getGridArea(paper);
     const splitAtCellSize = (cellSize) =>

@@ -1,3 +1,4 @@
+import { getSampleIndices } from '../../math/getSampleIndices.js';
 import { EMPTY_CELL } from '../../project/cellValue.js';
 import { getCellCenters, getRunPaths } from './cellPaths.js';
 import { createDots, createGroup, createPath, INK_COLORS } from './primitives.js';
@@ -22,12 +23,13 @@ function downsamplePattern(pattern, maxSize) {
     const step = Math.max(1, Math.max(pattern.widthCells, pattern.heightCells) / maxSize);
     const widthCells = Math.max(1, Math.round(pattern.widthCells / step));
     const heightCells = Math.max(1, Math.round(pattern.heightCells / step));
+    const sourceColumns = getSampleIndices(pattern.widthCells, widthCells);
+    const sourceRows = getSampleIndices(pattern.heightCells, heightCells);
     const cells = new Uint16Array(widthCells * heightCells);
     for (let y = 0; y < heightCells; y++) {
-        const rowOffset = Math.floor(((y + 0.5) * pattern.heightCells) / heightCells) * pattern.widthCells;
+        const rowOffset = sourceRows[y] * pattern.widthCells;
         for (let x = 0; x < widthCells; x++) {
-            cells[y * widthCells + x] =
-                pattern.cells[rowOffset + Math.floor(((x + 0.5) * pattern.widthCells) / widthCells)];
+            cells[y * widthCells + x] = pattern.cells[rowOffset + sourceColumns[x]];
         }
     }
     return { widthCells, heightCells, cells };

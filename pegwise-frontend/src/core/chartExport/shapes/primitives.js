@@ -49,7 +49,7 @@ export function createText(
     return { type: 'text', text, x, y, fontSize: fitFontSize(text, fontSize, maxWidth), anchor, isBold, color };
 }
 
-/** A short bold `text` in Latin characters, vertically centered on each `{ x, y }` of `points`. It needs no font fallback. */
+/** A short bold `text`, vertically centered on each `{ x, y }` of `points`. Latin only: it has no font fallback. */
 export function createLabels(
     text,
     { points, fontSize, maxWidth = Infinity, anchor = 'middle', color = INK_COLORS.text },

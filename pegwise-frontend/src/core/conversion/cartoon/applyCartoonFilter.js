@@ -1,6 +1,6 @@
 import { createScheduler } from '../../scheduling/createScheduler.js';
 import { computeDarkness } from './computeDarkness.js';
-import { findFlatColors } from './findFlatColors.js';
+import { findFillColors } from './findFillColors.js';
 import { paintCartoon } from './paintCartoon.js';
 import { smoothColors } from './smoothColors.js';
 
@@ -11,14 +11,14 @@ export const CARTOON_ANALYSIS_SIZE = 256;
 const OPAQUE_STRENGTH = 0.3;
 
 function getSettings(strength) {
-    const interpolate = (weakValue, strongValue) => weakValue + strength * (strongValue - weakValue);
+    const interpolateSetting = (weakValue, strongValue) => weakValue + strength * (strongValue - weakValue);
     return {
-        radius: interpolate(1, 6),
-        edgeDistance: interpolate(30, 85),
-        colorCount: Math.round(interpolate(28, 11)),
-        saturation: interpolate(1.05, 1.5),
-        exposure: interpolate(1.1, 1.45),
-        minDarkness: interpolate(0.08, 0.027),
+        radius: interpolateSetting(1, 6),
+        edgeDistance: interpolateSetting(30, 85),
+        colorCount: Math.round(interpolateSetting(28, 11)),
+        saturation: interpolateSetting(1.05, 1.5),
+        exposure: interpolateSetting(1.1, 1.45),
+        minDarkness: interpolateSetting(0.08, 0.027),
         opacity: Math.min(strength / OPAQUE_STRENGTH, 1),
     };
 }
@@ -39,6 +39,6 @@ export async function applyCartoonFilter(image, { strength, analysisImage = imag
     const settings = getSettings(strength);
     const channels = await smoothColors(analysisImage, settings, scheduler.createStage(0, 0.25));
     const darkness = await computeDarkness(channels, scheduler.createStage(0.25, 0.35));
-    const flatColors = await findFlatColors(channels, settings.colorCount, scheduler.createStage(0.35, 0.45));
-    return paintCartoon(image, { channels, darkness, flatColors }, settings, scheduler.createStage(0.45, 1));
+    const fillColors = await findFillColors(channels, settings.colorCount, scheduler.createStage(0.35, 0.45));
+    return paintCartoon(image, { channels, darkness, fillColors }, settings, scheduler.createStage(0.45, 1));
 }

@@ -1,7 +1,7 @@
 import { getLuma, packRgb } from '../../color/packedRgb.js';
 import { getPackedPixels } from '../sampling/getPackedPixels.js';
 import { createRowSampler } from './createRowSampler.js';
-import { findNearestFlatColor } from './findFlatColors.js';
+import { findNearestFillIndex } from './findFillColors.js';
 
 // A fill is cached for each color with its channels reduced to 6 bits.
 const FILL_CACHE_SIZE = 2 ** 18;
@@ -27,13 +27,13 @@ function gradeColor(color, { saturation, exposure }) {
     return packRgb(...color.map((channel) => gain * luma + saturation * (channel - luma)));
 }
 
-function createFillLookup(flatColors, settings) {
-    const fills = flatColors.map((color) => gradeColor(warmShadedYellow(color), settings));
+function createFillLookup(fillColors, settings) {
+    const fills = fillColors.map((color) => gradeColor(warmShadedYellow(color), settings));
     const cache = new Int32Array(FILL_CACHE_SIZE).fill(UNKNOWN_FILL);
     return function getFill(red, green, blue) {
         const key = ((red >> 2) << 12) | ((green >> 2) << 6) | (blue >> 2);
         if (cache[key] === UNKNOWN_FILL) {
-            cache[key] = fills[findNearestFlatColor(flatColors, red, green, blue)];
+            cache[key] = fills[findNearestFillIndex(fillColors, red, green, blue)];
         }
         return cache[key];
     };
@@ -43,8 +43,8 @@ function createFillLookup(flatColors, settings) {
 export async function paintCartoon(image, analysis, settings, scheduler) {
     const { minDarkness, opacity } = settings;
     const { width, height } = image;
-    const { channels, darkness, flatColors } = analysis;
-    const getFill = createFillLookup(flatColors, settings);
+    const { channels, darkness, fillColors } = analysis;
+    const getFill = createFillLookup(fillColors, settings);
     const sampleRow = createRowSampler(channels, image);
     const cartoon = { width, height, data: new Uint8Array(image.data) };
     const pixels = getPackedPixels(cartoon);

@@ -1,6 +1,6 @@
 import { convertRgbToLab } from '../../color/convertRgbToLab.js';
-
-const MIN_OPAQUE_ALPHA = 128;
+import { getSampleIndices } from '../../math/getSampleIndices.js';
+import { MIN_OPAQUE_ALPHA } from '../sampling/pixelReaders.js';
 
 // Outside the sRGB gamut, so the outline of a cut-out image is a strong edge whatever its color.
 export const TRANSPARENT_LIGHTNESS = -100;
@@ -12,19 +12,14 @@ export function readPixelLab(data, offset) {
     return isOpaque ? convertRgbToLab(data[offset], data[offset + 1], data[offset + 2]) : TRANSPARENT_LAB;
 }
 
-/** Returns, for each of `sampleCount` evenly spaced samples, the index of its pixel among `pixelCount`. */
-export function getSamplePositions(pixelCount, sampleCount) {
-    return Int32Array.from({ length: sampleCount }, (_, index) => ((index + 0.5) * pixelCount) / sampleCount);
-}
-
 /** Returns `image` as `{ width, height, lab }` with a longer side of `size`. Each pixel averages 2 × 2 samples. */
 export async function createLabImage(image, size, scheduler) {
     const { data } = image;
     const scale = size / Math.max(image.width, image.height);
     const width = Math.max(1, Math.round(image.width * scale));
     const height = Math.max(1, Math.round(image.height * scale));
-    const columnOffsets = getSamplePositions(image.width, 2 * width).map((x) => x * 4);
-    const rowOffsets = getSamplePositions(image.height, 2 * height).map((y) => y * image.width * 4);
+    const columnOffsets = getSampleIndices(image.width, 2 * width).map((x) => x * 4);
+    const rowOffsets = getSampleIndices(image.height, 2 * height).map((y) => y * image.width * 4);
     const lab = new Float32Array(width * height * 3);
     const meanPixel = new Uint8Array(4);
 

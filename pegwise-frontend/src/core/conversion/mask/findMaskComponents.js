@@ -14,7 +14,10 @@ function findRowRuns({ width, data }, y, value) {
     return runs;
 }
 
-/** Returns the 4-connected components of the pixels that equal `value`, each as its `{ y, startX, endX }` runs. */
+/**
+ * Returns the 4-connected components of the pixels that equal `value`, each as its `{ y, startX, endX }` runs.
+ * A mask has two values, so the native `indexOf` finds each run, where `createFloodSearch` would read every pixel.
+ */
 export function findMaskComponents(mask, value) {
     const componentByRun = new Map();
 

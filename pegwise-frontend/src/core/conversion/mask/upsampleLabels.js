@@ -1,4 +1,5 @@
-import { getSamplePositions, readPixelLab } from './createLabImage.js';
+import { getSampleIndices } from '../../math/getSampleIndices.js';
+import { readPixelLab } from './createLabImage.js';
 import { BACKGROUND, SUBJECT } from './maskValue.js';
 
 const SCALE = 2;
@@ -34,8 +35,8 @@ function findMajorityValue({ width, height, lab }, pixelLabels, centerX, centerY
 export async function upsampleLabels(image, { labImage, regionIndices }, regionLabels, scheduler) {
     const { width, height } = labImage;
     const mask = { width: width * SCALE, height: height * SCALE, data: new Uint8Array(width * height * SCALE ** 2) };
-    const sourceColumns = getSamplePositions(image.width, mask.width);
-    const sourceRows = getSamplePositions(image.height, mask.height);
+    const sourceColumns = getSampleIndices(image.width, mask.width);
+    const sourceRows = getSampleIndices(image.height, mask.height);
     const pixelLabels = regionIndices.map((regionIndex) => regionLabels[regionIndex]);
 
     function refinePixel(x, y) {

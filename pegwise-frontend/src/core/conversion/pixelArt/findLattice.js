@@ -32,12 +32,12 @@ function findFundamental(candidates, { minCoherence, harmonicTolerance }) {
 function fitLines(peaks, frequency) {
     const phaseTurns = measurePhase(peaks, frequency).phase / (2 * Math.PI);
     const points = peaks.map((peak) => ({ ...peak, line: Math.round(peak.position * frequency - phaseTurns) }));
-    const getSum = (getValue) => points.reduce((sum, point) => sum + point.area * getValue(point), 0);
-    const totalArea = getSum(() => 1);
-    const meanLine = getSum(({ line }) => line) / totalArea;
-    const meanPosition = getSum(({ position }) => position) / totalArea;
-    const covariance = getSum(({ line, position }) => (line - meanLine) * (position - meanPosition));
-    const period = covariance / getSum(({ line }) => (line - meanLine) ** 2);
+    const getWeightedSum = (getValue) => points.reduce((sum, point) => sum + point.area * getValue(point), 0);
+    const totalArea = getWeightedSum(() => 1);
+    const meanLine = getWeightedSum(({ line }) => line) / totalArea;
+    const meanPosition = getWeightedSum(({ position }) => position) / totalArea;
+    const covariance = getWeightedSum(({ line, position }) => (line - meanLine) * (position - meanPosition));
+    const period = covariance / getWeightedSum(({ line }) => (line - meanLine) ** 2);
     return { origin: meanPosition - meanLine * period, period };
 }
 

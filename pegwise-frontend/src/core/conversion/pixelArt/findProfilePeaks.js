@@ -1,3 +1,5 @@
+import { getSum } from '../../math/getSum.js';
+
 const MIN_RELATIVE_PEAK_AREA = 0.01;
 
 /** Returns the centroid and the area of what rises above the higher of two adjacent minima. */
@@ -27,11 +29,12 @@ export function findProfilePeaks(profile) {
             startIndex = index;
         }
     }
-    const peakArea = peaks.reduce((sum, { area }) => sum + area, 0);
-    const minArea = MIN_RELATIVE_PEAK_AREA * Math.max(...peaks.map(({ area }) => area));
+    const areas = peaks.map(({ area }) => area);
+    const peakArea = getSum(areas);
+    const minArea = MIN_RELATIVE_PEAK_AREA * Math.max(...areas);
     return {
         peaks: peaks.filter(({ area }) => area > minArea),
-        effectiveCount: peakArea ** 2 / peaks.reduce((sum, { area }) => sum + area * area, 0),
-        peakFraction: peakArea / profile.reduce((sum, height) => sum + height, 0),
+        effectiveCount: peakArea ** 2 / getSum(areas.map((area) => area * area)),
+        peakFraction: peakArea / getSum(profile),
     };
 }

@@ -23,7 +23,7 @@ const HUE_WEIGHT = 0.3;
 const CHROMA_LOSS_WEIGHT = 0.3;
 const CHROMA_GAIN_WEIGHT = 0.55;
 // A slightly more vivid bead suits a light color, such as skin, better than it suits a shadow.
-const FREE_CHROMA_GAIN_PER_LIGHTNESS = 0.1;
+const ALLOWED_CHROMA_GAIN_PER_LIGHTNESS = 0.1;
 
 function getGreenPenalty(lab, beadLab) {
     const cannotBeWarm = lab[2] <= 0;
@@ -53,7 +53,7 @@ export function getHuePreservingDifference(lab, beadLab) {
     const chromaTerm = Math.max(
         0,
         CHROMA_LOSS_WEIGHT * (chroma - beadChroma),
-        CHROMA_GAIN_WEIGHT * (beadChroma - chroma - FREE_CHROMA_GAIN_PER_LIGHTNESS * lab[0]),
+        CHROMA_GAIN_WEIGHT * (beadChroma - chroma - ALLOWED_CHROMA_GAIN_PER_LIGHTNESS * lab[0]),
     );
     const shadeTerm = SHADE_WEIGHT * (getShadeLevel(beadLab[0]) - getShadeLevel(lab[0]));
     const squaredHueDelta = Math.max(0, 2 * (chroma * beadChroma - lab[1] * beadLab[1] - lab[2] * beadLab[2]));

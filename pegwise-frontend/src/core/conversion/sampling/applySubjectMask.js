@@ -1,4 +1,4 @@
-import { getSamplePositions } from '../mask/createLabImage.js';
+import { getSampleIndices } from '../../math/getSampleIndices.js';
 import { SUBJECT } from '../mask/maskValue.js';
 
 const ALPHA_OFFSET = 3;
@@ -6,8 +6,8 @@ const ALPHA_OFFSET = 3;
 /** Returns a copy of `image` whose alpha is multiplied by `subjectMask`, which may have any resolution. */
 export async function applySubjectMask({ width, height, data }, subjectMask, scheduler) {
     const maskValues = subjectMask.data;
-    const maskColumns = getSamplePositions(subjectMask.width, width);
-    const maskRows = getSamplePositions(subjectMask.height, height);
+    const maskColumns = getSampleIndices(subjectMask.width, width);
+    const maskRows = getSampleIndices(subjectMask.height, height);
     const maskedData = new Uint8Array(data);
     await scheduler.runSteps(height, (y) => {
         const maskRowOffset = maskRows[y] * subjectMask.width;

@@ -1,7 +1,8 @@
+import { getSampleIndices } from '../../math/getSampleIndices.js';
 import { computeColorGrid, NO_COLOR } from './colorGrid.js';
 import { getPackedPixels } from './getPackedPixels.js';
 
-const MIN_OPAQUE_ALPHA = 128;
+export const MIN_OPAQUE_ALPHA = 128;
 const MAX_SAMPLED_LINE_COUNT = 128;
 
 /** Returns `getPixelColor(x, y)`, which returns a pixel of `image` as `0xRRGGBB`, or `NO_COLOR` if it is transparent. */
@@ -25,8 +26,7 @@ export function readPixelGrid(image, scheduler) {
 }
 
 function listSampledLines(lineCount) {
-    const sampleCount = Math.min(lineCount, MAX_SAMPLED_LINE_COUNT);
-    return Array.from({ length: sampleCount }, (_, index) => Math.floor(((index + 0.5) * lineCount) / sampleCount));
+    return getSampleIndices(lineCount, Math.min(lineCount, MAX_SAMPLED_LINE_COUNT));
 }
 
 /** Returns a color grid of evenly spaced pixel rows of `image`. */

@@ -22,7 +22,7 @@ function interpolateColor(fromColor, toColor, fraction) {
 }
 
 /**
- * Returns a color grid in which dark features smaller than a cell survive. An average would blend an eye or a mouth
+ * Returns a color grid that preserves dark features smaller than a cell. An average would blend an eye or a mouth
  * into the skin around it, so the cell that holds the feature's darkest point takes that point's color instead.
  */
 export async function sampleSharpenedColors(image, gridSize, scheduler) {

@@ -14,7 +14,7 @@ function fillFromCell({ session, color, symmetry }, seedCell) {
     session.commitOperation();
 }
 
-/** Fills when the finger lifts, so the start of a pinch never pays for a fill and its cancellation. */
+/** Fills when the finger lifts, so the start of a pinch does not run a fill and then revert it. */
 export function startFillStroke(context, startCell) {
     let seedCell = startCell;
 

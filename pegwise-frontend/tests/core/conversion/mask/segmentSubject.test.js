@@ -36,7 +36,7 @@ describe('without strokes', () => {
         expect(getKeptFraction(await segmentSubject(discImage))).toBeCloseTo(0.283, 2);
     });
 
-    test('removes a speck that is detached from the subject', async () => {
+    test('removes a small component that is detached from the subject', async () => {
         expect(isKept(await segmentSubject(discImage), 0.12, 0.15)).toBe(false);
     });
 

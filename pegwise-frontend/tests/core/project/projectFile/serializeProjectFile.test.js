@@ -19,13 +19,13 @@ test('a parsed file equals the exported project', () => {
     expect(parseProjectFile(serializeProjectFile(project, {}), project.id).project).toEqual(project);
 });
 
-test('cell values above 255 survive', () => {
+test('a round trip preserves cell values above 255', () => {
     const project = createDenseProject({ size: 20, colorCount: 291 });
 
     expect(parseProjectFile(serializeProjectFile(project, {}), 'new-id').project.cells[290]).toBe(291);
 });
 
-test.each(BRANDS)('every color of $id survives', ({ id: brandId }) => {
+test.each(BRANDS)('a round trip preserves every color of $id', ({ id: brandId }) => {
     const palette = getBrandColors(brandId);
 
     const text = serializeProjectFile(createTestProject({ brandId, palette }), {});

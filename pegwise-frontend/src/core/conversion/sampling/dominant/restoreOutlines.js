@@ -1,4 +1,5 @@
 import { getLuma } from '../../../color/packedRgb.js';
+import { getSampleIndices } from '../../../math/getSampleIndices.js';
 import { NO_COLOR } from '../colorGrid.js';
 
 const MAX_OUTLINE_LUMA = 90;
@@ -68,9 +69,9 @@ function restoreLines(colorGrid, pixelGrid, { isRow }, scheduler) {
     const [lineCount, pixelLineCount] = [colorGrid, pixelGrid].map((grid) =>
         isRow ? grid.heightCells : grid.widthCells,
     );
+    const centerLineIndices = getSampleIndices(pixelLineCount, lineCount);
     return scheduler.runSteps(lineCount, (lineIndex) => {
-        const centerLineIndex = Math.floor(((lineIndex + 0.5) * pixelLineCount) / lineCount);
-        restoreLine(getLine(colorGrid, isRow, lineIndex), getLine(pixelGrid, isRow, centerLineIndex));
+        restoreLine(getLine(colorGrid, isRow, lineIndex), getLine(pixelGrid, isRow, centerLineIndices[lineIndex]));
     });
 }
 

@@ -25,7 +25,7 @@ function getColorDistance(color, red, green, blue) {
 }
 
 /** Returns the index in `colors` (each `[red, green, blue]`) of the one nearest to the given channels. */
-export function findNearestFlatColor(colors, red, green, blue) {
+export function findNearestFillIndex(colors, red, green, blue) {
     let nearestIndex = 0;
     let minDistance = Infinity;
     for (let colorIndex = 0; colorIndex < colors.length; colorIndex++) {
@@ -64,7 +64,7 @@ async function chooseSeeds(samples, seedCount, scheduler) {
 
 function moveToMeans(colors, samples) {
     const clusters = colors.map(() => []);
-    samples.forEach((sample) => clusters[findNearestFlatColor(colors, sample[0], sample[1], sample[2])].push(sample));
+    samples.forEach((sample) => clusters[findNearestFillIndex(colors, sample[0], sample[1], sample[2])].push(sample));
     return clusters
         .filter((cluster) => cluster.length > 0)
         .map((cluster) =>
@@ -73,7 +73,7 @@ function moveToMeans(colors, samples) {
 }
 
 /** Returns up to `colorCount` k-means colors of the visible pixels and `FIXED_GRAYS`, each `[red, green, blue]`. */
-export async function findFlatColors(channels, colorCount, scheduler) {
+export async function findFillColors(channels, colorCount, scheduler) {
     const samples = sampleVisibleColors(channels);
     let colors = await chooseSeeds(samples, colorCount, scheduler.createStage(0, 0.3));
     await scheduler.createStage(0.3, 1).runSteps(ITERATION_COUNT, () => {
