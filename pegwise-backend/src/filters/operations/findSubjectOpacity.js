@@ -1,5 +1,5 @@
 import { convertToRgb } from '../raster/color.js';
-import { getSmoothStep } from '../raster/math.js';
+import { getGaussianWeight, getSmoothStep, getSum } from '../raster/math.js';
 import { cv, transformRaster } from '../raster/openCv.js';
 import { blurRaster, createField, fitSize, mapColors, mapValues, resizeRaster } from '../raster/raster.js';
 import { clusterColors } from './clusterColors.js';
@@ -27,13 +27,13 @@ function getBorderWeight(fractionX, fractionY) {
 }
 
 function getCenterWeight(fractionX, fractionY) {
-    return Math.exp(-((fractionX - 0.5) ** 2 + (fractionY - 0.5) ** 2) / (2 * CENTER_SIGMA ** 2));
+    return getGaussianWeight(fractionX - 0.5, CENTER_SIGMA) * getGaussianWeight(fractionY - 0.5, CENTER_SIGMA);
 }
 
 /** Returns the share of each label among the pixels, weighted by `getWeight(fractionX, fractionY)`. */
 function getLabelShares(labels, getWeight) {
     const weights = createField(labels, (_, x, y) => getWeight(x / labels.width, y / labels.height)).data;
-    const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
+    const totalWeight = getSum(weights);
     const shares = new Float32Array(COLOR_COUNT);
     labels.data.forEach((label, pixelIndex) => {
         shares[label] += weights[pixelIndex] / totalWeight;

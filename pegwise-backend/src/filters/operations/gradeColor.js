@@ -1,5 +1,5 @@
 import { convertFromPolar, convertToPolar } from '../raster/color.js';
-import { getGaussianWeight, getSmoothStep } from '../raster/math.js';
+import { clampNumber, getGaussianWeight, getSmoothStep } from '../raster/math.js';
 
 // Saturation has its full effect between these chromas, so grays stay neutral and vivid colors do not clip.
 const MUTED_CHROMA = 13;
@@ -14,7 +14,7 @@ const SHADE_LEVEL = 0.55;
  */
 export function gradeColor(color, { exposure, saturation, warmth = 1, blackLevel = 0 }) {
     const { lightness, chroma, hue } = convertToPolar(color);
-    const inputLevel = Math.min(Math.max(lightness / 100, 0), 1);
+    const inputLevel = clampNumber(lightness / 100, 0, 1);
     const level = (exposure * inputLevel) / (1 + (exposure - 1) * inputLevel);
     const mutedWeight = getSmoothStep(0, MUTED_CHROMA, chroma) * Math.max(0, 1 - chroma / VIVID_CHROMA);
     const oliveWeight = getSmoothStep(1, SHADE_LEVEL, level) * getGaussianWeight(hue - OLIVE.hue, OLIVE.hueSigma);

@@ -56,8 +56,8 @@ export function findRegions(labels) {
 
 /**
  * Gives a region the label of its most similar neighbor when the cost is under `maxCost`, smallest region first.
- * The cost is the region's total importance times the squared color distance, so a small dark eye outlasts a large
- * faint patch.
+ * The cost is the region's total importance times the squared color distance, so a large faint region is merged
+ * before a small dark one, such as an eye.
  */
 export function mergeRegions({ palette, labels }, importance, maxCost) {
     const data = labels.data.slice();
@@ -80,6 +80,12 @@ export function mergeRegions({ palette, labels }, importance, maxCost) {
     return { palette, labels: { ...labels, data } };
 }
 
+/** Returns the antialiased image in which each pixel has the `palette` color of its label. */
+export function paintLabels(palette, labels) {
+    const image = createImage(labels, (pixelIndex) => palette[labels.data[pixelIndex]]);
+    return blurRaster(image, ANTIALIAS_SIGMA);
+}
+
 /** Draws the regions at `size` with smooth borders: a pixel takes the color whose blurred mask is highest there. */
 export function paintRegions({ palette, labels }, size, roundingSigma) {
     const bestCoverage = new Float32Array(size.width * size.height);
@@ -94,10 +100,7 @@ export function paintRegions({ palette, labels }, size, roundingSigma) {
             }
         }
     }
-    return blurRaster(
-        createImage(size, (pixelIndex) => palette[bestLabels[pixelIndex]]),
-        ANTIALIAS_SIGMA,
-    );
+    return paintLabels(palette, { width: size.width, height: size.height, data: bestLabels });
 }
 
 /** Returns the field that is 1 on a line of one pixel between different labels, and 0 elsewhere. */

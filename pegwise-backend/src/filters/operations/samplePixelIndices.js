@@ -1,9 +1,9 @@
-import { createRandomGenerator } from '../raster/math.js';
+import { createRandomGenerator, getSum } from '../raster/math.js';
 
 /** Returns `sampleCount` pixel indices by stratified sampling, each as likely as its value in the field `weights`. */
 export function samplePixelIndices({ data: weights }, sampleCount) {
     const getRandomFraction = createRandomGenerator();
-    const stratumWeight = weights.reduce((sum, weight) => sum + weight, 0) / sampleCount;
+    const stratumWeight = getSum(weights) / sampleCount;
     let pixelIndex = 0;
     let cumulativeWeight = weights[0];
     return Array.from({ length: sampleCount }, (_, sampleIndex) => {

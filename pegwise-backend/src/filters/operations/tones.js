@@ -1,4 +1,4 @@
-import { getQuantiles } from '../raster/math.js';
+import { clampNumber, getQuantiles } from '../raster/math.js';
 import { getLightnessField, mapColors } from '../raster/raster.js';
 import { flattenTexture } from './flattenTexture.js';
 
@@ -25,6 +25,6 @@ export function boostLocalContrast(image, gain) {
     const baseLayer = getLightnessField(flattenTexture(image, BASE_LAYER_SMOOTHING)).data;
     return mapColors(image, ([lightness, a, b], pixelIndex) => {
         const baseLightness = baseLayer[pixelIndex];
-        return [Math.min(Math.max(baseLightness + (lightness - baseLightness) * gain, 0), 100), a, b];
+        return [clampNumber(baseLightness + (lightness - baseLightness) * gain, 0, 100), a, b];
     });
 }

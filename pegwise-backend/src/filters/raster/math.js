@@ -1,6 +1,14 @@
+export function clampNumber(value, min, max) {
+    return Math.min(Math.max(value, min), max);
+}
+
+export function getSum(values) {
+    return values.reduce((sum, value) => sum + value, 0);
+}
+
 /** Returns 0 at `startValue`, 1 at `endValue`, and a smooth step between them. */
 export function getSmoothStep(startValue, endValue, value) {
-    const fraction = Math.min(Math.max((value - startValue) / (endValue - startValue), 0), 1);
+    const fraction = clampNumber((value - startValue) / (endValue - startValue), 0, 1);
     return fraction * fraction * (3 - 2 * fraction);
 }
 

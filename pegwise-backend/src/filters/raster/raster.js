@@ -2,6 +2,7 @@
  * A raster is `{ width, height, channelCount, data }`, with its channels interleaved in a Float32Array.
  * An image is a raster of CIELAB colors, and a field is a raster of one channel.
  */
+import { clampNumber } from './math.js';
 import { cv, transformRaster } from './openCv.js';
 
 /** Returns the field whose values are `getValue(pixelIndex, x, y)`. */
@@ -35,8 +36,8 @@ export function getColor({ data }, pixelIndex) {
 
 /** Returns the index of the pixel nearest to (`x`, `y`), which may lie outside the raster. */
 export function getPixelIndex({ width, height }, x, y) {
-    const columnIndex = Math.min(Math.max(Math.round(x), 0), width - 1);
-    const rowIndex = Math.min(Math.max(Math.round(y), 0), height - 1);
+    const columnIndex = clampNumber(Math.round(x), 0, width - 1);
+    const rowIndex = clampNumber(Math.round(y), 0, height - 1);
     return rowIndex * width + columnIndex;
 }
 

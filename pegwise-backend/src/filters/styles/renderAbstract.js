@@ -2,12 +2,12 @@ import { finishArtwork } from '../operations/finishArtwork.js';
 import { flattenTexture } from '../operations/flattenTexture.js';
 import { gradeColor } from '../operations/gradeColor.js';
 import { findFeatureLines } from '../operations/lines.js';
-import { averageByLabel } from '../operations/regions.js';
+import { averageByLabel, paintLabels } from '../operations/regions.js';
 import { boostLocalContrast } from '../operations/tones.js';
 import { rasterizeTriangles, triangulateImage } from '../operations/triangulateImage.js';
 import { convertFromPolar, convertToPolar, mixColors } from '../raster/color.js';
 import { createRandomGenerator, getSmoothStep } from '../raster/math.js';
-import { blurRaster, createImage, fitSize, resizeRaster } from '../raster/raster.js';
+import { fitSize, resizeRaster } from '../raster/raster.js';
 
 const CONTRAST_GAIN = 1.7;
 const SMOOTHING = { spatialSigma: 8, colorSigma: 25 };
@@ -20,7 +20,6 @@ const COOL_TINT = [0, -8, -26];
 const COOL_A_RANGE = { start: 2, end: -6 };
 const HUE_JITTER = 40;
 const CHROMA = { gain: 35, max: 80, maxAtBlack: 22, maxAtWhite: 12, highlightSlope: 3.2 };
-const ANTIALIAS_SIGMA = 0.6;
 const FEATURE_LINES = { sigma: 1.3, minContrast: 0.03 };
 const INK_COLOR = [10, 18, -28];
 
@@ -56,9 +55,6 @@ export function renderAbstract(scene) {
     const palette = averageByLabel(resizeRaster(image, labels), labels, triangles.length).map((color) =>
         convertToVividColor(color, (getRandomFraction() - 0.5) * HUE_JITTER),
     );
-    const facets = blurRaster(
-        createImage(labels, (pixelIndex) => palette[labels.data[pixelIndex]]),
-        ANTIALIAS_SIGMA,
-    );
+    const facets = paintLabels(palette, labels);
     return finishArtwork(scene, facets, [findFeatureLines(scene, FEATURE_LINES)], () => INK_COLOR);
 }
