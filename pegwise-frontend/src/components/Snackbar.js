@@ -1,11 +1,14 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useExclusiveAction } from '../hooks/useExclusiveAction.js';
 import { ANIMATION_DURATION_MS, colors, radii, shadows, sizes, spacing } from '../styles/tokens.js';
 import Text from './Text.js';
 import Touchable from './Touchable.js';
 
 export default function Snackbar({ message, actionLabel, onAction }) {
+    const { runAction } = useExclusiveAction();
+
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(message);
     }, [message]);
@@ -16,7 +19,7 @@ export default function Snackbar({ message, actionLabel, onAction }) {
                 {message}
             </Text>
             {actionLabel && (
-                <Touchable onPress={onAction} style={styles.action}>
+                <Touchable onPress={() => runAction(onAction)} style={styles.action}>
                     <Text variant="label" isBold color="accent">
                         {actionLabel}
                     </Text>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import uuid from 'react-native-uuid';
 import { useDialog } from '../contexts/DialogContext.js';
 import { useLocalization } from '../contexts/LocalizationContext.js';
@@ -11,6 +11,7 @@ import { MAX_PROJECT_FILE_MEGABYTES } from '../core/project/projectFile/projectF
 import { addProjectFromFile } from '../storage/addProjectFromFile.js';
 import { resetToRoute } from '../utilities/resetToRoute.js';
 import { waitForIndicator } from './useBlockingAction.js';
+import { useExclusiveAction } from './useExclusiveAction.js';
 import { useProjectLimit } from './useProjectLimit.js';
 
 /** Returns `importProjectFile()`, which lets the user pick a project file and then opens it or explains the error. */
@@ -23,7 +24,7 @@ export function useProjectFileImport() {
     const { showMessage } = useDialog();
     const { showSnackbar } = useSnackbar();
     const [isImporting, setIsImporting] = useState(false);
-    const isBusyRef = useRef(false);
+    const { runAction } = useExclusiveAction();
 
     function showImportError(error) {
         const code = error instanceof ProjectFileError ? error.code : 'unknown';
@@ -47,10 +48,6 @@ export function useProjectFileImport() {
     }
 
     async function pickAndOpenFile() {
-        if (isBusyRef.current) {
-            return;
-        }
-        isBusyRef.current = true;
         try {
             const file = await pickers.pickFile();
             if (file) {
@@ -59,10 +56,9 @@ export function useProjectFileImport() {
         } catch (error) {
             showImportError(error);
         } finally {
-            isBusyRef.current = false;
             setIsImporting(false);
         }
     }
 
-    return { importProjectFile: () => runWithinProjectLimit(pickAndOpenFile), isImporting };
+    return { importProjectFile: () => runWithinProjectLimit(() => runAction(pickAndOpenFile)), isImporting };
 }

@@ -8,7 +8,7 @@ import { renderApp } from '../support/renderApp.js';
 test.each([
     ['wallet', "Couldn't read your points"],
     ['entitlement', "Couldn't read your purchases"],
-    ['inventory', "Couldn't read your bead list"],
+    ['inventory', "Couldn't read your inventory"],
 ])('an invalid stored %s is reported at launch', async (storageKey, expectedTitle) => {
     await AsyncStorage.setItem(storageKey, '{"version":1,"val');
 

@@ -7,6 +7,15 @@ export function pressButton(name) {
     return pressControl('button', name);
 }
 
+/** Presses the button twice, with no render between the presses. */
+export async function doubleTapButton(name) {
+    const button = await screen.findByRole('button', { name, disabled: false });
+    await act(async () => {
+        fireEvent.press(button);
+        fireEvent.press(button);
+    });
+}
+
 /** Gives every mounted element that measures itself the same size. */
 export async function fireLayout({ width, height } = { width: 360, height: 360 }) {
     const elements = screen.UNSAFE_root.findAll(({ type, props }) => typeof type === 'string' && props.onLayout);

@@ -1,17 +1,13 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Dialog from '../../components/Dialog.js';
-import ProgressBar from '../../components/ProgressBar.js';
+import ProgressDialog from '../../components/ProgressDialog.js';
 import Text from '../../components/Text.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { colors, spacing } from '../../styles/tokens.js';
 
 // The progress at the start of each stage. Only the upload reports a fraction of its own.
 const STAGE_PROGRESS = { uploading: 0.1, pending: 0.3, generating: 0.5, downloading: 0.8, saving: 0.9 };
-const UPLOAD_SHARE = STAGE_PROGRESS.pending - STAGE_PROGRESS.uploading;
-
-// The second tap of a double tap on Confirm lands on the scrim, so only the Cancel button ends the job.
-function ignoreDismissal() {}
+const UPLOAD_FRACTION = STAGE_PROGRESS.pending - STAGE_PROGRESS.uploading;
 
 export default function JobProgressDialog({ stage, fraction, onCancel }) {
     const { getText } = useLocalization();
@@ -20,11 +16,12 @@ export default function JobProgressDialog({ stage, fraction, onCancel }) {
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
     return (
-        <Dialog
+        <ProgressDialog
             title={getText('cartoon.job.title')}
             message={getText('cartoon.job.message')}
-            actions={[{ label: getText('common.cancel'), variant: 'neutral', onPress: onCancel }]}
-            onClose={ignoreDismissal}
+            progress={STAGE_PROGRESS[stage] + fraction * UPLOAD_FRACTION}
+            isImmediate
+            onCancel={onCancel}
         >
             <View aria-live="polite" style={styles.status}>
                 <ActivityIndicator color={colors.success} />
@@ -32,8 +29,7 @@ export default function JobProgressDialog({ stage, fraction, onCancel }) {
                     {stageText}
                 </Text>
             </View>
-            <ProgressBar progress={STAGE_PROGRESS[stage] + fraction * UPLOAD_SHARE} label={stageText} />
-        </Dialog>
+        </ProgressDialog>
     );
 }
 

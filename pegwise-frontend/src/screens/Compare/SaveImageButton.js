@@ -1,10 +1,10 @@
 import Download from 'lucide-react-native/icons/download';
-import { useState } from 'react';
 import Button from '../../components/Button.js';
 import ProgressDialog from '../../components/ProgressDialog.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { planImages } from '../../core/chartExport/png/planImages.js';
 import { useBlockingAction } from '../../hooks/useBlockingAction.js';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction.js';
 import { usePhotoLibrary } from '../../hooks/usePhotoLibrary.js';
 import { encodeExportImage } from '../../rendering/export/encodeExportImage.js';
 
@@ -13,7 +13,7 @@ export default function SaveImageButton({ project, imageUri, ...buttonProps }) {
     const { getText } = useLocalization();
     const { saveImageFile, savePng } = usePhotoLibrary();
     const { runAction, cancelAction, isPending, progress } = useBlockingAction();
-    const [isSaving, setIsSaving] = useState(false);
+    const saveAction = useExclusiveAction();
 
     function encodePattern() {
         // Compare shows the front of the piece, which mirroring does not change.
@@ -21,10 +21,8 @@ export default function SaveImageButton({ project, imageUri, ...buttonProps }) {
         return runAction((taskOptions) => encodeExportImage(plan, 0, taskOptions));
     }
 
-    async function handlePress() {
-        setIsSaving(true);
-        await (imageUri ? saveImageFile(imageUri) : savePng(encodePattern));
-        setIsSaving(false);
+    function handlePress() {
+        saveAction.runAction(() => (imageUri ? saveImageFile(imageUri) : savePng(encodePattern)));
     }
 
     return (
@@ -33,7 +31,7 @@ export default function SaveImageButton({ project, imageUri, ...buttonProps }) {
                 {...buttonProps}
                 label={getText('photoLibrary.save')}
                 icon={Download}
-                isLoading={isSaving}
+                isLoading={saveAction.isPending}
                 onPress={handlePress}
             />
             {isPending && (

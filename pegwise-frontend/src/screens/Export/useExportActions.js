@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 import uuid from 'react-native-uuid';
 import { useDialog } from '../../contexts/DialogContext.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
+import { useProjects } from '../../contexts/ProjectsContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { ProjectFileError } from '../../core/project/projectFile/ProjectFileError.js';
 import { MAX_PROJECT_FILE_MEGABYTES } from '../../core/project/projectFile/projectFileFormat.js';
 import { isAbortError } from '../../core/scheduling/abortError.js';
 import { useBlockingAction } from '../../hooks/useBlockingAction.js';
 import { usePhotoLibrary } from '../../hooks/usePhotoLibrary.js';
-import { useProjectImageUris } from './useProjectImageUris.js';
 import { encodePng, writeExportFile } from './writeExportFile.js';
 
 /**
@@ -34,7 +34,7 @@ export function useExportActions({ project, fileKind, plan }) {
     const { showMessage } = useDialog();
     const { savePng } = usePhotoLibrary();
     const { runAction, cancelAction, isPending, progress } = useBlockingAction();
-    const imageUris = useProjectImageUris(project);
+    const imageUris = useProjects().getProjectImageUris(project);
     const prepareDirectory = useExportDirectory();
     const request = { fileKind, project, plan, imageUris, services };
 

@@ -8,7 +8,7 @@ import { planExport } from '../../core/chartExport/planExport.js';
 import { useBuildProgress } from '../../hooks/useBuildProgress.js';
 import { createPreview } from './createPreview.js';
 
-const DEFAULT_CHOICES = {
+const DEFAULT_OPTIONS = {
     format: 'pdf',
     // 'wholePattern', 'allBoards' or 'oneBoard'. A PDF treats the first two alike.
     scope: 'wholePattern',
@@ -22,21 +22,25 @@ export function useExportPlan(project) {
     const localization = useLocalization();
     const { paperSize, checkRulerMm } = useSettings().settings;
     const buildProgress = useBuildProgress();
-    const [choices, setChoices] = useState(() => ({
-        ...DEFAULT_CHOICES,
+    const [selectedOptions, setSelectedOptions] = useState(() => ({
+        ...DEFAULT_OPTIONS,
         boardIndex: getCurrentBoardIndex(project, buildProgress),
     }));
 
     const options = useMemo(
-        () => ({ ...choices, paperSize: paperSize ?? getRegionPaperSize(getLocales()[0].regionCode), checkRulerMm }),
-        [choices, paperSize, checkRulerMm],
+        () => ({
+            ...selectedOptions,
+            paperSize: paperSize ?? getRegionPaperSize(getLocales()[0].regionCode),
+            checkRulerMm,
+        }),
+        [selectedOptions, paperSize, checkRulerMm],
     );
     const { plan, blocker } = useMemo(
         () => planExport(project, { ...options, localization }),
         [project, options, localization],
     );
     const preview = useMemo(() => plan && createPreview(options.format, plan), [options.format, plan]);
-    const updateOptions = (fields) => setChoices((previousChoices) => ({ ...previousChoices, ...fields }));
+    const updateOptions = (fields) => setSelectedOptions((previousOptions) => ({ ...previousOptions, ...fields }));
 
     return { options, updateOptions, boardBeadCounts: buildProgress.beadCounts, plan, preview, blocker };
 }

@@ -14,6 +14,7 @@ import { getBrand } from '../../core/catalog/brands.js';
 import { getKit, getKits } from '../../core/catalog/kits.js';
 import { getKitDeltas, negateCountDeltas } from '../../core/inventory/ownedCounts.js';
 import { BAG_SIZE_RANGE } from '../../core/project/limits.js';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction.js';
 import { parseNumberInput } from '../../utilities/parseNumberInput.js';
 
 /** Adds the same quantity of every color of a kit to the inventory, then calls `onAdd` with the kit's codes. */
@@ -22,13 +23,14 @@ export default function AddKitSheet({ brandId, onAdd, onClose }) {
     const { settings } = useSettings();
     const { getOwnedCounts, addOwnedCounts } = useInventory();
     const { showSnackbar } = useSnackbar();
+    const { runAction } = useExclusiveAction();
     const [allColorsKit, firstRetailKit] = getKits(brandId);
     const [kitId, setKitId] = useState((firstRetailKit ?? allColorsKit).id);
     const [quantityText, setQuantityText] = useState(String(settings.bagSize));
     const quantity = parseNumberInput(quantityText, BAG_SIZE_RANGE);
     const { codes } = getKit({ brandId, kitId });
 
-    function handleAdd() {
+    function addKit() {
         const deltas = getKitDeltas(getOwnedCounts(brandId), codes, quantity);
         addOwnedCounts(brandId, deltas);
         onAdd(codes);
@@ -49,7 +51,7 @@ export default function AddKitSheet({ brandId, onAdd, onClose }) {
                 <Button
                     label={getText('inventory.addKit.confirm', { colorCount: codes.length })}
                     isDisabled={quantity === null}
-                    onPress={handleAdd}
+                    onPress={() => runAction(addKit)}
                 />
             }
         >

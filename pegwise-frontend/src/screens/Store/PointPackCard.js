@@ -7,15 +7,15 @@ import { CARTOON_TIERS } from '../../core/cloudCartoon/cloudOptions.js';
 import { colors, spacing } from '../../styles/tokens.js';
 import PurchaseButton from './PurchaseButton.js';
 
-/** `coinCount` is the number of golden beads that illustrate the pack. */
-export default function PointPackCard({ points, coinCount, offer }) {
+/** `beadCount` is the number of golden beads that illustrate the pack. */
+export default function PointPackCard({ points, beadCount, offer }) {
     const { getText } = useLocalization();
 
     return (
         <Card style={styles.card}>
-            <View style={styles.coins}>
-                {Array.from({ length: coinCount }, (_, coinIndex) => (
-                    <BeadSwatch key={coinIndex} hex={colors.pointBalanceBackground} />
+            <View style={styles.beads}>
+                {Array.from({ length: beadCount }, (_, beadIndex) => (
+                    <BeadSwatch key={beadIndex} hex={colors.pointBalanceBackground} />
                 ))}
             </View>
             <Text variant="title" align="center">
@@ -36,6 +36,6 @@ export default function PointPackCard({ points, coinCount, offer }) {
 
 const styles = StyleSheet.create({
     card: { flex: 1, gap: spacing.xs },
-    coins: { flexDirection: 'row', justifyContent: 'center', paddingVertical: spacing.xs },
+    beads: { flexDirection: 'row', justifyContent: 'center', paddingVertical: spacing.xs },
     hint: { flexGrow: 1, marginBottom: spacing.sm },
 });

@@ -21,7 +21,7 @@ import PointPackCard from './PointPackCard.js';
 import UnlimitedCard from './UnlimitedCard.js';
 import { useStore } from './useStore.js';
 
-const PACK_COIN_COUNTS = [1, 3];
+const PACK_BEAD_COUNTS = [1, 3];
 
 /** With the route parameter `isAtProjectLimit`, says why it opened, and closes once Unlimited Canvas is owned. */
 export default function StoreScreen({ navigation, route }) {
@@ -67,7 +67,7 @@ export default function StoreScreen({ navigation, route }) {
                         <PointPackCard
                             key={pack.productId}
                             points={pack.points}
-                            coinCount={PACK_COIN_COUNTS[packIndex]}
+                            beadCount={PACK_BEAD_COUNTS[packIndex]}
                             offer={getOffer(pack.productId)}
                         />
                     ))}

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useDialog } from '../../contexts/DialogContext.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useServices } from '../../contexts/ServicesContext.js';
@@ -6,6 +6,7 @@ import { useSnackbar } from '../../contexts/SnackbarContext.js';
 import { useWallet } from '../../contexts/WalletContext.js';
 import { UNLIMITED_PRODUCT_ID } from '../../core/wallet/products.js';
 import { useAsyncTask } from '../../hooks/useAsyncTask.js';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction.js';
 import { useHaptics } from '../../hooks/useHaptics.js';
 
 const RESTORE_REQUEST_ID = 'restore';
@@ -20,22 +21,18 @@ export function useStore() {
     const { applyPurchase } = useWallet();
     const productsTask = useAsyncTask(useCallback(() => billing.getProducts(), [billing]));
     const [pendingRequestId, setPendingRequestId] = useState(null);
-    // State alone would admit a second tap that arrives before the next render.
-    const isRequestPendingRef = useRef(false);
+    const { runAction } = useExclusiveAction();
 
     function showOutcome(outcome) {
         showMessage({ title: getText(`store.${outcome}.title`), message: getText(`store.${outcome}.message`) });
     }
 
-    async function runRequest(requestId, sendRequest, failureOutcome) {
-        if (isRequestPendingRef.current) {
-            return;
-        }
-        isRequestPendingRef.current = true;
-        setPendingRequestId(requestId);
-        await sendRequest().catch(() => showOutcome(failureOutcome));
-        isRequestPendingRef.current = false;
-        setPendingRequestId(null);
+    function runRequest(requestId, sendRequest, failureOutcome) {
+        return runAction(async () => {
+            setPendingRequestId(requestId);
+            await sendRequest().catch(() => showOutcome(failureOutcome));
+            setPendingRequestId(null);
+        });
     }
 
     async function purchaseProduct(productId) {

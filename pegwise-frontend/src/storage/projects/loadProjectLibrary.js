@@ -27,6 +27,12 @@ export async function loadProjectLibrary(fileStore, { onProgress } = {}) {
 
     const getProjectImageUri = (project, fileName) => repository.getFileUri(project.id, fileName);
 
+    /** Returns the absolute URI for each image field that `project` fills. */
+    function getProjectImageUris(project) {
+        const filledFields = PROJECT_IMAGE_FIELDS.filter((field) => project[field]);
+        return Object.fromEntries(filledFields.map((field) => [field, getProjectImageUri(project, project[field])]));
+    }
+
     async function loadProject(projectId) {
         const summary = index.findSummary(projectId);
         try {
@@ -85,6 +91,7 @@ export async function loadProjectLibrary(fileStore, { onProgress } = {}) {
         findSummary: index.findSummary,
         subscribeToSummaries: index.subscribe,
         getProjectImageUri,
+        getProjectImageUris,
         addProject,
         readProject,
         openProject,
@@ -101,15 +108,9 @@ export async function loadProjectLibrary(fileStore, { onProgress } = {}) {
             const project = session.getCommittedProject();
             releaseSession();
             const timestamp = new Date().toISOString();
-            const imageUris = Object.fromEntries(
-                PROJECT_IMAGE_FIELDS.map((field) => [
-                    field,
-                    project[field] && getProjectImageUri(project, project[field]),
-                ]),
-            );
             return addProject(
                 { ...project, id: uuid.v4(), name, isSample: false, createdAt: timestamp, updatedAt: timestamp },
-                imageUris,
+                getProjectImageUris(project),
             );
         },
 

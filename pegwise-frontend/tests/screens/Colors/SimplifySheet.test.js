@@ -136,7 +136,7 @@ test('a photo that fails to open can be tried again', async () => {
     const { services } = await renderPhotoProject();
     jest.spyOn(services.imageDecoder, 'decodeImage').mockRejectedValueOnce(new Error('decoding failed'));
     await pressButton('Simplify');
-    await screen.findByText("Couldn't open the photo");
+    await screen.findByText("Couldn't open the image");
 
     await pressButton('Try again');
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestProject } from '../../support/createTestProject.js';
-import { fireLayout, pressButton, selectMenuItem } from '../../support/interactions.js';
+import { doubleTapButton, fireLayout, pressButton, selectMenuItem } from '../../support/interactions.js';
 import { renderApp } from '../../support/renderApp.js';
 import { decodePixels } from '../../support/skia.js';
 import { encodeTestImage } from '../../support/testImages.js';
@@ -53,6 +53,15 @@ test.each([
     expect((await saveImage(services)).width).toBe(expectedWidth);
 });
 
+test('a double tap saves the image once', async () => {
+    const { services } = await openCompare();
+
+    await doubleTapButton('Save to Photos');
+    await screen.findByText('Saved to your photo library');
+
+    expect(services.photoLibrary.saveImage).toHaveBeenCalledTimes(1);
+});
+
 test('a denied permission is explained', async () => {
     const { services } = await openCompare();
     services.photoLibrary.requestPermission.mockResolvedValue(false);
@@ -77,7 +86,7 @@ test('an unreadable image shows an error', async () => {
 
     fireEvent(screen.getByLabelText('Original photo'), 'error', { nativeEvent: { error: 'missing file' } });
 
-    expect(screen.getByText("Couldn't show this picture")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't show this image")).toBeOnTheScreen();
 });
 
 test('a missing cartoon leads to the Cartoon screen', async () => {

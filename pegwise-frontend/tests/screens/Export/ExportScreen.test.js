@@ -133,6 +133,17 @@ describe('PDF chart', () => {
         expect(screen.getByText(/Actual size would take more than 1,000 pages/)).toBeOnTheScreen();
     });
 
+    test('dismissing the progress dialog does not cancel the export', async () => {
+        const { services } = await openExport();
+        services.printing.printToFile.mockReturnValue(new Promise(() => {}));
+        await pressButton('Share PDF');
+        await waitFor(() => expect(services.printing.printToFile).toHaveBeenCalled());
+
+        await act(async () => fireEvent(screen.getByText('Creating your PDF…'), 'accessibilityEscape'));
+
+        expect(screen.getByText('Creating your PDF…')).toBeOnTheScreen();
+    });
+
     test('a cancelled export shares nothing and leaves no file', async () => {
         const { services } = await openExport();
         const printToFile = services.printing.printToFile.getMockImplementation();

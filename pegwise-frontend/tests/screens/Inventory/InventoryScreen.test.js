@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton, selectPickerOption } from '../../support/interactions.js';
+import { doubleTapButton, pressButton, selectPickerOption } from '../../support/interactions.js';
 import { renderApp } from '../../support/renderApp.js';
 
 function renderInventoryScreen(ownedCounts = {}) {
@@ -81,6 +81,24 @@ test('adding a kit can be undone', async () => {
     await pressButton('Undo');
 
     expect(await screen.findByText('1 color · 40 beads')).toBeOnTheScreen();
+});
+
+test('a double tap adds a kit once', async () => {
+    await renderInventoryScreen();
+    await pressButton('Add a kit');
+
+    await doubleTapButton('Add 24 colors');
+
+    expect(screen.getByText('24 colors · 24,000 beads')).toBeOnTheScreen();
+});
+
+test('a double tap on Undo subtracts the kit once', async () => {
+    await renderInventoryScreen({ A4: 40 });
+    await addSmallestKit();
+
+    await doubleTapButton('Undo');
+
+    expect(screen.getByText('1 color · 40 beads')).toBeOnTheScreen();
 });
 
 test.each([

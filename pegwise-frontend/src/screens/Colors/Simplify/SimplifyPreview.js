@@ -1,11 +1,11 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { StyleSheet, View } from 'react-native';
 import PatternPreview from '../../../components/PatternPreview.js';
 import TaskProgress from '../../../components/TaskProgress.js';
 import Text from '../../../components/Text.js';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
 import { useLayout } from '../../../hooks/useLayout.js';
-import { colors, radii, sizes, spacing } from '../../../styles/tokens.js';
+import { spacing } from '../../../styles/tokens.js';
+import BeforeAfterFrame from '../BeforeAfterFrame.js';
 
 // The preview takes this fraction of the window height that remains after the sheet's header, footer and first control.
 const FREE_HEIGHT_FRACTION = 0.42;
@@ -18,22 +18,24 @@ export default function SimplifyPreview({ project, savedColorCount, previewTask,
     const { height } = useLayout();
     const minHeight = Math.min((height - RESERVED_HEIGHT) * FREE_HEIGHT_FRACTION, MAX_HEIGHT);
 
+    const before = (
+        <View style={styles.savedColumn}>
+            <PatternPreview pattern={project} label={getText('simplify.before')} style={styles.savedPattern} />
+            <Text variant="caption" color="textSecondary" align="center">
+                {getText('common.colorCount', { count: savedColorCount })}
+            </Text>
+        </View>
+    );
+    const after = (
+        <PatternPreview
+            pattern={previewTask.visiblePattern}
+            label={getText('simplify.after')}
+            style={styles.previewPattern}
+        />
+    );
+
     return (
-        <View style={[styles.frame, { minHeight }]}>
-            <View style={styles.savedColumn}>
-                <PatternPreview pattern={project} label={getText('simplify.before')} style={styles.savedPattern} />
-                <Text variant="caption" color="textSecondary" align="center">
-                    {getText('common.colorCount', { count: savedColorCount })}
-                </Text>
-            </View>
-            <View style={styles.arrow}>
-                <ArrowRight size={sizes.smallIcon} color={colors.textSecondary} />
-            </View>
-            <PatternPreview
-                pattern={previewTask.visiblePattern}
-                label={getText('simplify.after')}
-                style={styles.previewPattern}
-            />
+        <BeforeAfterFrame before={before} after={after} minHeight={minHeight}>
             {previewTask.isPending && (
                 <TaskProgress
                     message={getText('simplify.updating')}
@@ -41,21 +43,12 @@ export default function SimplifyPreview({ project, savedColorCount, previewTask,
                     onCancel={onCancel}
                 />
             )}
-        </View>
+        </BeforeAfterFrame>
     );
 }
 
 const styles = StyleSheet.create({
-    frame: {
-        flexGrow: 1,
-        flexDirection: 'row',
-        gap: spacing.xs,
-        padding: spacing.md,
-        borderRadius: radii.card,
-        backgroundColor: colors.background,
-    },
     savedColumn: { flex: 2, justifyContent: 'center', gap: spacing.xs },
     savedPattern: { width: '100%', maxHeight: '70%', aspectRatio: 1, alignSelf: 'center' },
-    arrow: { justifyContent: 'center' },
     previewPattern: { flex: 5 },
 });
