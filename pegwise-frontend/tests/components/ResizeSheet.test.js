@@ -3,13 +3,14 @@ import { createTestProject, formatPatternRows } from '../support/createTestProje
 import { pressButton, selectMenuItem } from '../support/interactions.js';
 import { renderApp } from '../support/renderApp.js';
 
-async function enterGridWidth(text) {
-    const project = createTestProject({ rows: ['12'] });
+async function enterGridWidth(text, projectFields) {
+    const project = createTestProject({ rows: ['12'], ...projectFields });
     const app = await renderApp({ projects: [project], route: { name: 'Editor', params: { projectId: project.id } } });
     await pressButton('Project menu');
     await selectMenuItem('Resize grid');
     await fireEventAsync.changeText(await screen.findByLabelText('Grid width'), text);
-    return { loadRows: async () => formatPatternRows(await app.loadStoredProject(project.id)) };
+    const loadProject = () => app.loadStoredProject(project.id);
+    return { loadProject, loadRows: async () => formatPatternRows(await loadProject()) };
 }
 
 test('a wider grid keeps the beads at the selected position', async () => {
@@ -38,4 +39,12 @@ test('a width of 601 disables Apply', async () => {
     await enterGridWidth('601');
 
     expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+});
+
+test('a resized piece stays deducted from the inventory', async () => {
+    const { loadProject } = await enterGridWidth('4', { progress: Uint8Array.of(1, 1), hasDeductedInventory: true });
+
+    await pressButton('Apply');
+
+    expect(await loadProject()).toMatchObject({ widthCells: 4, hasDeductedInventory: true });
 });

@@ -38,7 +38,9 @@ export default function ResizeSheet({ onClose }) {
 
     async function applyResize() {
         if (droppedBeadCount === 0 || (await confirmDroppedBeads())) {
-            session.resetPattern({ ...resizedGrid, hasManualEdits: true });
+            // The marks are kept, so their beads must not be deducted a second time.
+            const { hasDeductedInventory } = project;
+            session.resetPattern({ ...resizedGrid, hasManualEdits: true, hasDeductedInventory });
             // A new route discards the screen state that refers to the old grid, such as a selection.
             resetToRoute(navigation, 'Editor', { projectId: project.id, isTabSwitch: true });
         }

@@ -20,7 +20,7 @@ export function usePaletteChange(applyPattern) {
     const { getText, language } = useLocalization();
     const { showMessage } = useDialog();
     const { getOwnedCounts } = useInventory();
-    const { project } = useOpenProject();
+    const { project, session } = useOpenProject();
     const { loadPatternSource } = usePatternSource();
     const { runAction, ...matching } = useCancellableAction();
 
@@ -36,7 +36,10 @@ export function usePaletteChange(applyPattern) {
         const fields = getPaletteFields(project, selection);
         try {
             const pattern = await runAction((taskOptions) => matchPattern({ ...project, ...fields }, taskOptions));
-            await applyPattern({ pattern, fields, message });
+            // Undo and Redo are reachable until the progress dialog appears, and make `pattern` stale.
+            if (session.getProject() === project) {
+                await applyPattern({ pattern, fields, message });
+            }
         } catch (error) {
             if (!isAbortError(error)) {
                 showMessage({

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
 import { useOpenProject } from '../../contexts/OpenProjectContext.js';
@@ -12,6 +13,7 @@ export function useConnectivityCheck() {
     const { getText } = useLocalization();
     const { project, session } = useOpenProject();
     const showUndoSnackbar = useUndoSnackbar();
+    const isFocused = useIsFocused();
     const [isOpen, setIsOpen] = useState(false);
     const runCheck = useMemo(
         () => (isOpen ? (options) => checkConnectivity(project, options) : null),
@@ -20,7 +22,7 @@ export function useConnectivityCheck() {
     const { value, error, isPending, progress, retryTask } = useAsyncTask(runCheck);
     const report = isOpen && !isPending && !error ? value : null;
     const closeCheck = () => setIsOpen(false);
-    useHardwareBack(closeCheck, isOpen);
+    useHardwareBack(closeCheck, isOpen && isFocused);
 
     return {
         isOpen,

@@ -24,17 +24,19 @@ export function useEditorColors(project) {
         [debouncedProject],
     );
     const [initialColors] = useState(usedColors);
-    const [chosenColors, setChosenColors] = useState([]);
-    const selectColor = useCallback((color) => setChosenColors((previousColors) => [...previousColors, color]), []);
+    const [selectedColors, setSelectedColors] = useState([]);
+    const selectColor = useCallback((color) => setSelectedColors((previousColors) => [...previousColors, color]), []);
 
     return useMemo(() => {
         // An undo can change the brand.
         const isInBrand = (color) => color.brandId === brandId;
-        const needsStarterColors = (origin === 'blank' && !isSample) || !usedColors.some(isInBrand);
-        const starterColors = needsStarterColors ? getStarterColors(getCandidateColors({ brandId, kitId })) : [];
+        const shouldIncludeStarterColors = (origin === 'blank' && !isSample) || !usedColors.some(isInBrand);
+        const starterColors = shouldIncludeStarterColors
+            ? getStarterColors(getCandidateColors({ brandId, kitId }))
+            : [];
         const colors = deduplicateColors(
-            [...initialColors, ...starterColors, ...chosenColors, ...usedColors].filter(isInBrand),
+            [...initialColors, ...starterColors, ...selectedColors, ...usedColors].filter(isInBrand),
         );
-        return { colors, color: chosenColors.findLast(isInBrand) ?? colors[0], selectColor };
-    }, [brandId, kitId, origin, isSample, initialColors, chosenColors, usedColors, selectColor]);
+        return { colors, color: selectedColors.findLast(isInBrand) ?? colors[0], selectColor };
+    }, [brandId, kitId, origin, isSample, initialColors, selectedColors, usedColors, selectColor]);
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { getBrandColors } from '../../../src/core/catalog/getBrandColors.js';
 import { pressButton, selectMenuItem, selectPickerOption } from '../../support/interactions.js';
 import { encodeTestImage } from '../../support/testImages.js';
@@ -77,6 +77,29 @@ describe('changing the brand', () => {
 
         const project = await loadProject();
         expect([project.brandId, ...listCellCodes(project)]).toEqual(['mard', 'A10', 'H7']);
+    });
+
+    test('does not overwrite an edit that is redone during the conversion', async () => {
+        const { services, loadProject } = await renderColorsScreen({
+            ...createBlackPatternOfWhiteImage(),
+            rows: ['12'],
+        });
+        await pressButton(/^A10/);
+        await pressButton('Replace with empty');
+        await fireEventAsync.press(screen.getByLabelText('Undo'));
+        const redoButton = screen.getByLabelText('Redo');
+        let finishDecoding;
+        jest.spyOn(services.imageDecoder, 'decodeImage').mockReturnValue(
+            new Promise((resolve) => (finishDecoding = resolve)),
+        );
+        await selectPickerOption('Brand', 'Hama Midi');
+
+        await fireEventAsync.press(redoButton);
+        await screen.findByText('Matching colors…');
+        finishDecoding({ width: 2, height: 1, data: new Uint8Array(8).fill(255) });
+        await waitFor(() => expect(screen.queryByText('Matching colors…')).not.toBeOnTheScreen());
+
+        expect(listCellCodes(await loadProject())).toEqual([null, 'H7']);
     });
 
     test('asks first when beads are placed, and changes nothing when declined', async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { createTestProject, formatPatternRows, TEST_PALETTE } from '../../support/createTestProject.js';
-import { pressButton, resizeWindow, selectMenuItem } from '../../support/interactions.js';
+import { pressButton, pressHardwareBack, resizeWindow, selectMenuItem } from '../../support/interactions.js';
 import { layOutPatternCanvas } from '../../support/patternCanvas.js';
 import { pressControl } from '../../support/pressControl.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -15,6 +16,7 @@ async function openEditor(rows, fields) {
     });
     const loadProject = () => app.loadStoredProject(project.id);
     return {
+        ...app,
         tapCell,
         loadProject,
         dragAcrossColumns: (...columns) => dragAcrossCells(columns.map((column) => [column, 0])),
@@ -201,6 +203,19 @@ describe('pattern actions', () => {
 });
 
 describe('connectivity check', () => {
+    if (Platform.OS === 'android') {
+        test('it leaves the back button to a screen that covers the editor', async () => {
+            const { openRoute, getCurrentRoute } = await openEditor(['11.2']);
+            await selectMoreTool('Loose beads');
+            await screen.findByText('1 bead would fall off');
+            await openRoute('Settings');
+
+            await pressHardwareBack();
+
+            expect(getCurrentRoute().name).toBe('Editor');
+        });
+    }
+
     test.each([
         ['11.2', '1 bead would fall off'],
         ['112.', 'No loose beads'],
