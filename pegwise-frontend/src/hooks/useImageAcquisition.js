@@ -1,9 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useLocalization } from '../contexts/LocalizationContext.js';
 import { useServices } from '../contexts/ServicesContext.js';
 import { suggestProjectName } from '../core/project/suggestProjectName.js';
 import { createTemporaryUri } from '../utilities/createTemporaryUri.js';
+import { useExclusiveAction } from './useExclusiveAction.js';
 import { useImageErrorDialog } from './useImageErrorDialog.js';
 import { usePermissionDialog } from './usePermissionDialog.js';
 
@@ -12,7 +13,14 @@ function useCameraRoute(onImage) {
     const navigation = useNavigation();
     const route = useRoute();
     const capturedImage = route.params?.capturedImage;
-    const handleImage = useEffectEvent(onImage);
+    const showImageError = useImageErrorDialog();
+    const handleImage = useEffectEvent(async (imageFile) => {
+        try {
+            await onImage(imageFile);
+        } catch (error) {
+            showImageError(error);
+        }
+    });
 
     useEffect(() => {
         if (capturedImage) {
@@ -36,10 +44,9 @@ export function useImageAcquisition(onImage) {
     const showImageError = useImageErrorDialog();
     const takePhoto = useCameraRoute(onImage);
     const [isImporting, setIsImporting] = useState(false);
-    const isAcquiringRef = useRef(false);
+    const { runAction } = useExclusiveAction();
 
     async function importFile({ uri, name }) {
-        setIsImporting(true);
         const imageFile = await imageDecoder.importImage(uri).finally(() => fileStore.deleteFile(uri));
         if (navigation.isFocused()) {
             await onImage({ ...imageFile, name: name ? suggestProjectName(name) : null });
@@ -48,22 +55,14 @@ export function useImageAcquisition(onImage) {
         }
     }
 
-    async function acquireImage(getFile) {
-        if (isAcquiringRef.current) {
-            return;
-        }
-        isAcquiringRef.current = true;
-        try {
+    function acquireImage(getFile) {
+        return runAction(async () => {
             const file = await getFile();
             if (file) {
-                await importFile(file);
+                setIsImporting(true);
+                await importFile(file).finally(() => setIsImporting(false));
             }
-        } catch (error) {
-            showImageError(error);
-        } finally {
-            isAcquiringRef.current = false;
-            setIsImporting(false);
-        }
+        }).catch(showImageError);
     }
 
     async function pickLibraryFile() {

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext.js';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction.js';
 import { useImageErrorDialog } from '../../hooks/useImageErrorDialog.js';
 
 /** Returns `capturePhoto()`, which takes a photo and returns it to the route that opened Camera. */
@@ -9,10 +9,9 @@ export function usePhotoCapture(cameraRef) {
     const { returnRouteName } = useRoute().params;
     const { fileStore, imageDecoder } = useServices();
     const showImageError = useImageErrorDialog();
-    const [isCapturing, setIsCapturing] = useState(false);
+    const { runAction, isPending } = useExclusiveAction();
 
     async function capturePhoto() {
-        setIsCapturing(true);
         try {
             const { uri } = await cameraRef.current.takePictureAsync();
             const capturedImage = await imageDecoder.importImage(uri).finally(() => fileStore.deleteFile(uri));
@@ -22,7 +21,6 @@ export function usePhotoCapture(cameraRef) {
                 fileStore.deleteFile(capturedImage.uri);
             }
         } catch (error) {
-            setIsCapturing(false);
             // Leaving the screen rejects a pending capture.
             if (navigation.isFocused()) {
                 showImageError(error);
@@ -30,5 +28,5 @@ export function usePhotoCapture(cameraRef) {
         }
     }
 
-    return { capturePhoto, isCapturing };
+    return { capturePhoto: () => runAction(capturePhoto), isCapturing: isPending };
 }

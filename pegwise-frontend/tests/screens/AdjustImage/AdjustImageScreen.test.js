@@ -94,5 +94,5 @@ test('a saved project whose source image is unreadable shows an error', async ()
 
     await app.openRoute('AdjustImage', { projectId: 'test-project' });
 
-    expect(await screen.findByRole('heading', { name: "Can't open the original image" })).toBeVisible();
+    expect(await screen.findByRole('heading', { name: "Couldn't open the original image" })).toBeVisible();
 });

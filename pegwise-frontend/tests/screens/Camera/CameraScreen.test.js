@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { Linking } from 'react-native';
+import { createTestProject } from '../../support/createTestProject.js';
 import { pressButton, setAppState } from '../../support/interactions.js';
 import { renderApp } from '../../support/renderApp.js';
 import { encodeTestImage } from '../../support/testImages.js';
@@ -29,6 +30,14 @@ async function openCamera({ isGranted = true } = {}) {
 
 function fireCameraEvent(eventName) {
     fireEvent(screen.UNSAFE_getByType(CameraView), eventName);
+}
+
+async function takePhoto({ services }) {
+    const uri = 'file:///cache/Camera/photo.jpg';
+    services.fileStore.writeBytes(uri, encodeTestImage({ format: 'jpeg' }));
+    jest.spyOn(CameraView.prototype, 'takePictureAsync').mockResolvedValue({ uri });
+    fireCameraEvent('cameraReady');
+    await pressButton('Take photo');
 }
 
 test('a denied permission links to Settings', async () => {
@@ -63,14 +72,23 @@ test('a camera that fails to start shows an error', async () => {
 });
 
 test('a photo opens Adjust Image', async () => {
-    const { services } = await openCamera();
-    services.fileStore.writeBytes('file:///cache/Camera/photo.jpg', encodeTestImage({ format: 'jpeg' }));
-    jest.spyOn(CameraView.prototype, 'takePictureAsync').mockResolvedValue({ uri: 'file:///cache/Camera/photo.jpg' });
-    fireCameraEvent('cameraReady');
+    const app = await openCamera();
 
-    await pressButton('Take photo');
+    await takePhoto(app);
 
     expect(await screen.findByRole('heading', { name: 'Adjust image' })).toBeVisible();
+});
+
+test('a finished photo that cannot be stored shows an error', async () => {
+    mockPermission(true);
+    const route = { name: 'Compare', params: { projectId: 'test-project', imageKind: 'finished' } };
+    const app = await renderApp({ projects: [createTestProject()], route });
+    jest.spyOn(app.services.fileStore, 'copyFile').mockRejectedValue(new Error('ENOSPC'));
+    await pressButton('Take a photo');
+
+    await takePhoto(app);
+
+    expect(await screen.findByText(/free storage/)).toBeOnTheScreen();
 });
 
 test('a failed capture can be repeated', async () => {

@@ -48,8 +48,8 @@ test('a double tap opens one picker', async () => {
 
 test.each([
     ['a truncated image', encodeTestImage({ format: 'jpeg' }).slice(0, -20), 'Part of this image is missing'],
-    ['a text file', new TextEncoder().encode('not an image'), "Can't read this image"],
-    ['an empty file', new Uint8Array(), "Can't read this image"],
+    ['a text file', new TextEncoder().encode('not an image'), "Couldn't read this image"],
+    ['an empty file', new Uint8Array(), "Couldn't read this image"],
 ])('%s gets its message', async (_, bytes, expectedTitle) => {
     const { services } = await renderNewSource();
     services.pickers.queueFile(bytes);
