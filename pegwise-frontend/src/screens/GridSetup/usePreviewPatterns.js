@@ -10,7 +10,7 @@ async function generatePresetPatterns(image, draft, signal) {
     const patternsByPresetId = {};
     for (const presetId of STYLE_PRESET_IDS) {
         const conversionOptions = applyPreset(draft.conversionOptions, presetId);
-        patternsByPresetId[presetId] = await generateCoarsePattern(image, { ...draft, conversionOptions }, signal);
+        patternsByPresetId[presetId] = await generateCoarsePattern(image, { ...draft, conversionOptions }, { signal });
     }
     return patternsByPresetId;
 }
@@ -21,7 +21,7 @@ async function generatePresetPatterns(image, draft, signal) {
  * it is pending, and `visiblePattern` is the best one to show meanwhile.
  */
 export function usePreviewPatterns(image, draft, storedPattern) {
-    const runCoarse = useCallback(({ signal }) => generateCoarsePattern(image, draft, signal), [image, draft]);
+    const runCoarse = useCallback((options) => generateCoarsePattern(image, draft, options), [image, draft]);
     const runFull = useCallback((options) => generateProjectPattern(image, draft, options), [image, draft]);
     const runPresets = useCallback(({ signal }) => generatePresetPatterns(image, draft, signal), [image, draft]);
 

@@ -1,4 +1,5 @@
 import { renderHook, waitFor } from '@testing-library/react-native';
+import * as coarsePattern from '../../../src/core/conversion/coarsePattern.js';
 import { usePreviewPatterns } from '../../../src/screens/GridSetup/usePreviewPatterns.js';
 import { createTestImage } from '../../support/testImages.js';
 
@@ -45,4 +46,14 @@ test('a changed size never shows the stale result', async () => {
     await waitForThumbnails();
 
     expect([...visibleWidths]).toEqual([undefined, 10]);
+});
+
+test('unmounting aborts the coarse preview and the three preset conversions', async () => {
+    const conversionSpy = jest.spyOn(coarsePattern, 'generateCoarsePattern');
+    const { unmount, waitForThumbnails } = renderPreviewPatterns(200);
+    await waitForThumbnails();
+
+    unmount();
+
+    expect(conversionSpy.mock.calls.map(([, , { signal }]) => signal?.aborted)).toEqual([true, true, true, true]);
 });
