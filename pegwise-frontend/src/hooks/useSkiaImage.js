@@ -7,6 +7,9 @@ import { useMemo } from 'react';
  */
 export function useSkiaImage(pixels, colorType = ColorType.RGBA_8888) {
     return useMemo(() => {
+        if (pixels === null) {
+            return null;
+        }
         const { width, height, data } = pixels;
         const imageInfo = { width, height, colorType, alphaType: AlphaType.Unpremul };
         return Skia.Image.MakeImage(imageInfo, Skia.Data.fromBytes(data), data.length / height);
