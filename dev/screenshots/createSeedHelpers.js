@@ -6,18 +6,19 @@ import { getGridSize } from 'pegwise-frontend/src/core/conversion/getGridSize.js
 import { PATTERN_SOURCE_MAX_DIMENSION } from 'pegwise-frontend/src/core/image/imageLimits.js';
 import { createProject } from 'pegwise-frontend/src/core/project/createProject.js';
 import sharp from 'sharp';
+import { drawSamplePhoto } from '../cartoon/drawSamplePhoto.js';
 
 const GALLERY_IMAGE_PATH = fileURLToPath(import.meta.resolve('pegwise-frontend/assets/gallery/fox.png'));
-const PHOTO_BACKGROUND_COLOR = '#BFE6F2';
 
-/** Returns the functions that create seed data. Without `imagesDirectory`, a gallery design replaces every image. */
+/** Returns the functions that create seeds. Without `imagesDirectory`, the project's own artwork replaces every image. */
 export function createSeedHelpers(imagesDirectory) {
     async function loadImage(imageName) {
         if (imagesDirectory) {
             return new Uint8Array(await readFile(path.join(imagesDirectory, imageName)));
         }
-        const flattenOptions = imageName.startsWith('photos/') && { background: PHOTO_BACKGROUND_COLOR };
-        return new Uint8Array(await sharp(GALLERY_IMAGE_PATH).flatten(flattenOptions).toBuffer());
+        return new Uint8Array(
+            await (imageName.startsWith('photos/') ? drawSamplePhoto() : readFile(GALLERY_IMAGE_PATH)),
+        );
     }
 
     /** Returns a project converted from an image. The beads in the top `markedFraction` of its cells are marked. */

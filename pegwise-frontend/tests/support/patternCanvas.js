@@ -13,7 +13,7 @@ export function emitPanEvent(event) {
     DeviceEventEmitter.emit('onGestureHandlerStateChange', { handlerTag, numberOfPointers: 1, ...event });
 }
 
-export async function tapPoint(point) {
+async function tapPoint(point) {
     await act(async () => {
         emitPanEvent({ ...point, oldState: State.UNDETERMINED, state: State.BEGAN });
         emitPanEvent({ ...point, oldState: State.BEGAN, state: State.FAILED });
