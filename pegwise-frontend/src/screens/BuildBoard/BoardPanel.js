@@ -47,7 +47,7 @@ export default function BoardPanel({ boardState, marking, mainAction }) {
 }
 
 const styles = StyleSheet.create({
-    sidePanel: { width: '46%', minWidth: 280, maxWidth: 360 },
+    sidePanel: { width: '47%', minWidth: 280, maxWidth: 360 },
     tabletBottomPanel: { height: '33%', flexDirection: 'row' },
     phoneBottomPanel: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
     overview: { flex: 1.1, gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.md },

@@ -79,6 +79,7 @@ export default function BuildBoardScreen() {
                         marking={marking}
                         controls={toolbarButtons}
                         finishedAction={isFullScreen && mainAction}
+                        isFullScreen={isFullScreen}
                     />
                 </AppliedInsets>
                 {!isFullScreen && <BoardPanel boardState={boardState} marking={marking} mainAction={mainAction} />}

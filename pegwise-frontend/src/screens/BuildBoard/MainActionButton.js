@@ -10,6 +10,7 @@ import { selectBoard } from '../../core/boards/buildPosition.js';
 import { useBuildProgress } from '../../hooks/useBuildProgress.js';
 import { useFontScale } from '../../hooks/useFontScale.js';
 import { useLayout } from '../../hooks/useLayout.js';
+import { spacing } from '../../styles/tokens.js';
 
 // The icon and the longest word. With less width, as with large text, the button wraps to its own line.
 const MIN_WIDTH = 140;
@@ -56,5 +57,5 @@ export default function MainActionButton({ boardState, marking, onFinish }) {
 
 const styles = StyleSheet.create({
     // Takes the spare width of a line that it shares with the marking switch.
-    button: { flexGrow: 100 },
+    button: { flexGrow: 100, paddingHorizontal: spacing.sm },
 });
