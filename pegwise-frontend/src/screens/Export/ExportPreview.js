@@ -1,4 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import Images from 'lucide-react-native/icons/images';
+import Pencil from 'lucide-react-native/icons/pencil';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState.js';
 import { useLocalization } from '../../contexts/LocalizationContext.js';
@@ -10,14 +13,17 @@ import ProjectFilePreview from './ProjectFilePreview.js';
 
 const INLINE_HEIGHT = 256;
 const NARROW_INLINE_HEIGHT = 212;
+const BLOCKER_ICONS = { emptyPattern: Pencil, emptyBoard: SquareDashed, unreadableLabels: Images };
 
 function BlockerState({ blocker, projectId, onSelectAllBoards }) {
     const navigation = useNavigation();
     const { getText } = useLocalization();
+    const { isTwoPane } = useLayout();
     const openEditor = () => resetToRoute(navigation, 'Editor', { projectId, isTabSwitch: true });
 
     return (
         <EmptyState
+            icon={isTwoPane ? BLOCKER_ICONS[blocker] : undefined}
             title={getText(`export.blockers.${blocker}.title`)}
             message={getText(`export.blockers.${blocker}.message`)}
             actionLabel={getText(`export.blockers.${blocker}.action`)}
