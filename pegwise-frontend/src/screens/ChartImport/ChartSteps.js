@@ -18,7 +18,6 @@ import { useChartPattern } from './Review/useChartPattern.js';
 export default function ChartSteps({ imageFile, onBack }) {
     const { getText } = useLocalization();
     const { image, ...decoding } = useDecodedImage(imageFile.uri, SOURCE_IMAGE_LIMITS.maxDimension);
-    // A development build of React lists every byte in a changed prop, so the steps mount only once this exists.
     const skiaImage = useSkiaImage(image);
     const gridEditor = useChartGrid(image);
     const [confirmedGrid, setConfirmedGrid] = useState(null);

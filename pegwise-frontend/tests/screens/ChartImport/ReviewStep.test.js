@@ -160,5 +160,15 @@ test('a chart without beads cannot become a pattern', async () => {
     await pressButton('Next');
 
     expect(await screen.findByText('No beads found', {}, DETECTION_TIMEOUT)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Create pattern' })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: 'Create pattern' })).not.toBeOnTheScreen();
+});
+
+test('Adjust the grid returns from a chart without beads to the first step', async () => {
+    await openChart({ figureRadius: 0 });
+    await pressButton('Next');
+    await screen.findByText('No beads found', {}, DETECTION_TIMEOUT);
+
+    await pressButton('Adjust the grid');
+
+    expect(await screen.findByText('Line up the grid')).toBeOnTheScreen();
 });

@@ -32,7 +32,7 @@ export default function CreatePatternButton({ imageFile, recognition }) {
     return (
         <SaveButton
             label={getText('chartImport.review.create')}
-            isDisabled={isMatching || pattern.palette.length === 0}
+            isDisabled={isMatching}
             onSave={() => runWithinProjectLimit(() => createChartProject().catch(showSaveError))}
         />
     );

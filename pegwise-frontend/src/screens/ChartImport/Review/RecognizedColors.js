@@ -1,5 +1,4 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BrandPicker from '../../../components/BrandPicker.js';
@@ -62,7 +61,7 @@ function ListHeader({ materials, recognition }) {
 }
 
 /** The list of the recognized colors, which scrolls together with `children` above it. */
-export default function RecognizedColors({ recognition, onAdjustGrid, children }) {
+export default function RecognizedColors({ recognition, children }) {
     const { getText } = useLocalization();
     const { showSnackbar } = useSnackbar();
     const { pattern, replaceColor } = recognition;
@@ -95,11 +94,8 @@ export default function RecognizedColors({ recognition, onAdjustGrid, children }
                 cardHeader={materials.length > 0 && <ListHeader materials={materials} recognition={recognition} />}
                 emptyContent={
                     <EmptyState
-                        icon={ScanLine}
                         title={getText('chartImport.review.emptyTitle')}
                         message={getText('chartImport.review.emptyMessage')}
-                        actionLabel={getText('chartImport.review.adjustGrid')}
-                        onAction={onAdjustGrid}
                     />
                 }
             />

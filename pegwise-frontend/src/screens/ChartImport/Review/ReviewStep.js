@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppliedInsets from '../../../components/AppliedInsets.js';
+import Button from '../../../components/Button.js';
 import Footer from '../../../components/Footer.js';
 import LoadingState from '../../../components/LoadingState.js';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
+import { useWindowInsets } from '../../../contexts/OverlayContext.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { colors, sizes } from '../../../styles/tokens.js';
 import ChartErrorState from '../ChartErrorState.js';
@@ -16,6 +18,7 @@ import ReviewOptions from './ReviewOptions.js';
 export default function ReviewStep({ imageFile, skiaImage, grid, recognition, onBack }) {
     const { getText } = useLocalization();
     const { isLandscape, sidePaneWidth } = useLayout();
+    const { left } = useWindowInsets();
     const [view, setView] = useState('beads');
     const { pattern, failedTask } = recognition;
 
@@ -31,23 +34,28 @@ export default function ReviewStep({ imageFile, skiaImage, grid, recognition, on
             />
         );
     }
+    const hasBeads = pattern.palette.length > 0;
     return (
         <View style={[styles.fill, isLandscape && styles.row]}>
-            <View style={[styles.canvasPane, !isLandscape && styles.upperPane]}>
+            <View
+                style={[styles.canvasPane, isLandscape ? { marginLeft: -left, paddingLeft: left } : styles.upperPane]}
+            >
                 <AppliedInsets isBottomApplied={!isLandscape}>
                     <ReviewCanvas recognition={recognition} view={view} skiaImage={skiaImage} grid={grid} />
                 </AppliedInsets>
             </View>
             <View style={isLandscape ? { width: sidePaneWidth } : styles.lowerPane}>
                 <AppliedInsets isBottomApplied>
-                    <RecognizedColors recognition={recognition} onAdjustGrid={onBack}>
-                        {pattern.palette.length > 0 && (
-                            <ReviewOptions recognition={recognition} view={view} onViewChange={setView} />
-                        )}
+                    <RecognizedColors recognition={recognition}>
+                        {hasBeads && <ReviewOptions recognition={recognition} view={view} onViewChange={setView} />}
                     </RecognizedColors>
                 </AppliedInsets>
                 <Footer>
-                    <CreatePatternButton imageFile={imageFile} recognition={recognition} />
+                    {hasBeads ? (
+                        <CreatePatternButton imageFile={imageFile} recognition={recognition} />
+                    ) : (
+                        <Button label={getText('chartImport.review.adjustGrid')} onPress={onBack} />
+                    )}
                 </Footer>
             </View>
         </View>
