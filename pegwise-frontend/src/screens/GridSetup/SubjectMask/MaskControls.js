@@ -8,6 +8,7 @@ import OptionCard from '../../../components/OptionCard.js';
 import OptionGrid from '../../../components/OptionGrid.js';
 import Text from '../../../components/Text.js';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
+import { useWindowInsets } from '../../../contexts/OverlayContext.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { colors, sizes, spacing } from '../../../styles/tokens.js';
 
@@ -19,10 +20,12 @@ const MODE_OPTIONS = [
 export default function MaskControls({ draft }) {
     const { getText } = useLocalization();
     const { isLandscape } = useLayout();
+    const { right } = useWindowInsets();
     const { task } = draft;
+    const sidePaneStyle = { width: sizes.minSidePaneWidth + right, marginRight: -right, paddingRight: right };
 
     return (
-        <View style={[styles.controls, isLandscape && styles.sideControls]}>
+        <View style={[styles.controls, isLandscape && sidePaneStyle]}>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
                 <OptionGrid label={getText('subjectMask.brush')} columnCount={MODE_OPTIONS.length}>
                     {MODE_OPTIONS.map(({ mode, Icon, iconColor }) => (
@@ -60,7 +63,6 @@ export default function MaskControls({ draft }) {
 
 const styles = StyleSheet.create({
     controls: { backgroundColor: colors.surface },
-    sideControls: { width: sizes.minSidePaneWidth },
     content: {
         alignSelf: 'center',
         width: '100%',

@@ -5,6 +5,7 @@ import Overlay from '../../../components/Overlay.js';
 import Screen from '../../../components/Screen.js';
 import TaskProgress from '../../../components/TaskProgress.js';
 import { useLocalization } from '../../../contexts/LocalizationContext.js';
+import { useWindowInsets } from '../../../contexts/OverlayContext.js';
 import { useDisabledBackSwipe } from '../../../hooks/useDisabledBackSwipe.js';
 import { useElementSize } from '../../../hooks/useElementSize.js';
 import { useLayout } from '../../../hooks/useLayout.js';
@@ -17,6 +18,8 @@ import { useMaskDraft } from './useMaskDraft.js';
 export default function MaskEditor({ image, subjectMask, maskStrokes, onClose }) {
     const { getText } = useLocalization();
     const { isLandscape } = useLayout();
+    const { left } = useWindowInsets();
+    const landscapeStyle = { flexDirection: 'row', marginLeft: -left, paddingLeft: left };
     const [canvasSize, handleCanvasLayout] = useElementSize();
     const draft = useMaskDraft(image, { subjectMask, maskStrokes }, onClose);
     useDisabledBackSwipe();
@@ -53,7 +56,7 @@ export default function MaskEditor({ image, subjectMask, maskStrokes, onClose })
                 }
                 onBack={draft.submitDraft}
             >
-                <View style={[styles.panes, isLandscape && styles.sideBySidePanes]}>
+                <View style={[styles.panes, isLandscape && landscapeStyle]}>
                     {canvas}
                     <MaskControls draft={draft} />
                 </View>
@@ -63,7 +66,6 @@ export default function MaskEditor({ image, subjectMask, maskStrokes, onClose })
 }
 
 const styles = StyleSheet.create({
-    panes: { flex: 1 },
-    sideBySidePanes: { flexDirection: 'row' },
-    canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvasBackground },
+    panes: { flex: 1, backgroundColor: colors.canvasBackground },
+    canvas: { flex: 1, overflow: 'hidden' },
 });
