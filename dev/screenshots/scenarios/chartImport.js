@@ -4,6 +4,7 @@ import { convertPatternColors } from '../../../pegwise-frontend/src/core/convers
 import { parseDesignPattern } from '../../../pegwise-frontend/src/core/gallery/parseDesignPattern.js';
 import { coverChart, photographChart } from '../../../pegwise-frontend/tests/support/charts/distortChart.js';
 import { encodeChart, generateChart } from '../../../pegwise-frontend/tests/support/charts/generateChart.js';
+import { suspendNextTask } from '../suspendNextTask.js';
 
 const PATTERNS_URL = new URL('../../../pegwise-frontend/assets/gallery/patterns.json', import.meta.url);
 const STAIN_BOUNDS = { left: 480, top: 540, width: 260, height: 14 };
@@ -116,14 +117,12 @@ export const scenarios = [
         pickPlainChart,
         ({ waitForText }) => waitForText('chartImport.errorTitle'),
     ),
-    {
-        ...createScenario(
-            'detecting',
-            async (app) => pickChart(app, await createPrintoutPhoto()),
-            ({ waitForText }) => waitForText('chartImport.align.status.detecting.title'),
-        ),
-        isTransient: true,
-    },
+    createScenario('detecting', async (app) => {
+        // `findPitchCandidates` calls `Math.log2` about halfway through the detection.
+        await suspendNextTask(app, 'log2');
+        await pickChart(app, await createPrintoutPhoto());
+        await app.waitForText('chartImport.align.finding');
+    }),
     createScenario('align', openPrintout),
     { ...createScenario('zoomed', openPrintout, pinchChart), isTransient: true },
     { ...createScenario('magnifier', openPrintout, dragCorner), isTransient: true },
@@ -145,5 +144,8 @@ export const scenarios = [
             .first()
             .click(),
     ),
-    createScenario('no-beads', openBlankPage, openReview),
+    createScenario('no-beads', openBlankPage, async ({ pressButton, waitForText }) => {
+        await pressButton('common.next');
+        await waitForText('chartImport.review.emptyTitle');
+    }),
 ];

@@ -1,3 +1,5 @@
+import { suspendNextTask } from '../suspendNextTask.js';
+
 const ASTRONAUT_SCENARIO = {
     createSeed: async ({ createImageProject }) => ({
         projects: [await createImageProject({ imageName: 'photos/astronaut.png' })],
@@ -32,20 +34,8 @@ async function failNextSegmentation({ page, waitUntilIdle }) {
     });
 }
 
-async function suspendNextSegmentation({ page, waitUntilIdle }) {
-    await waitUntilIdle();
-    await page.evaluate(() => {
-        const { log } = Math;
-        const { setTimeout } = globalThis;
-        Math.log = (value) => {
-            Math.log = log;
-            // The next timer is the one that would resume the segmentation after its time slice.
-            globalThis.setTimeout = () => {
-                globalThis.setTimeout = setTimeout;
-            };
-            return log(value);
-        };
-    });
+function suspendNextSegmentation(app) {
+    return suspendNextTask(app, 'log');
 }
 
 /** Drags between two points, given as offsets from the center of the canvas in fractions of its shorter side. */
@@ -59,8 +49,13 @@ async function drawStroke({ page, getText }, from, to) {
     await page.mouse.up();
 }
 
+async function selectBrush({ page, getText, waitUntilIdle }, mode) {
+    await page.getByRole('radio', { name: getText(`subjectMask.modes.${mode}`) }).click();
+    await waitUntilIdle();
+}
+
 async function drawStrokeOnFlag(app) {
-    await app.page.getByRole('radio', { name: app.getText('subjectMask.modes.remove') }).click();
+    await selectBrush(app, 'remove');
     await drawStroke(app, [-0.37, -0.35], [-0.41, 0.03]);
 }
 
@@ -88,7 +83,7 @@ export const scenarios = [
             await openEditor(app);
             await drawStrokeOnFlag(app);
             await drawStroke(app, [0.28, -0.1], [0.3, 0.1]);
-            await app.page.getByRole('radio', { name: app.getText('subjectMask.modes.keep') }).click();
+            await selectBrush(app, 'keep');
             await drawStroke(app, [0.18, 0.31], [0.31, 0.31]);
         },
     },
