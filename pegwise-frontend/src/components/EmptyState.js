@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.lg },
     ring: { padding: spacing.lg, borderRadius: radii.pill, backgroundColor: colors.surface },
     texts: { width: '100%', maxWidth: 360, gap: spacing.sm },
-    action: { maxWidth: '100%', paddingHorizontal: spacing.xl },
+    action: { minWidth: 140, maxWidth: '100%', paddingHorizontal: spacing.xl },
 });

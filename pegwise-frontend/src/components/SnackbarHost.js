@@ -7,7 +7,7 @@ import { spacing } from '../styles/tokens.js';
 import Snackbar from './Snackbar.js';
 
 // Keeps the snackbars above the bottom bar or the footer button of a screen.
-const BOTTOM_OFFSET = 84;
+const BOTTOM_OFFSET = 92;
 
 /** Draws the active snackbar above the message of a failed save, which has no timeout and so yields to an overlay. */
 export default function SnackbarHost() {
