@@ -1,6 +1,12 @@
 // A service worker that answers requests under /files/ from the page's fileStore, so that an <img> can show a
 // fileStore URI as it can on the phone.
 
+// A screen that closes deletes its temporary image, which may still be loading. The phone cancels that load with the
+// view. A browser completes it and would log a 404 as an error.
+function getMissingFileStatus(url) {
+    return url.includes('/temporary/') ? 204 : 404;
+}
+
 async function requestFile({ clientId, request }) {
     const client = await self.clients.get(clientId);
     const channel = new MessageChannel();
@@ -9,7 +15,8 @@ async function requestFile({ clientId, request }) {
     });
     client.postMessage(request.url, [channel.port2]);
     const { data: bytes } = await reply;
-    return new Response(bytes, { status: bytes ? 200 : 404, headers: { 'Cache-Control': 'no-store' } });
+    const status = bytes ? 200 : getMissingFileStatus(request.url);
+    return new Response(bytes, { status, headers: { 'Cache-Control': 'no-store' } });
 }
 
 self.addEventListener('install', () => self.skipWaiting());
