@@ -39,12 +39,15 @@ function createWindowAverager(autocorrelation) {
         integral += value;
         doubleIntegrals.push(doubleIntegrals[lag] + integral);
     });
-    function interpolate(lag) {
+    function interpolateIntegral(lag) {
         const index = lag | 0;
         return doubleIntegrals[index] + (lag - index) * (doubleIntegrals[index + 1] - doubleIntegrals[index]);
     }
     return (lag, radius) =>
-        (interpolate(lag + radius) - 2 * interpolate(lag) + interpolate(Math.abs(lag - radius))) / (radius * radius);
+        (interpolateIntegral(lag + radius) -
+            2 * interpolateIntegral(lag) +
+            interpolateIntegral(Math.abs(lag - radius))) /
+        (radius * radius);
 }
 
 /** Only the first four periods are compared, so that bold lines every five cells or more do not count. */
